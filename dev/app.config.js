@@ -12,5 +12,5 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
-  web: { output: "single" },
+  web: { output: "single", favicon: "../assets/images/favicon.png" },
 };
