@@ -8,11 +8,11 @@ import type { Food } from "@/entities/food/model/food";
 import { buildFood, type FoodSources } from "./buildFood";
 import { readCompositionTables } from "./compositionTables";
 import { findTableErrors } from "./findTableErrors";
+import { FOOD_TABLE_PATH } from "./foodTable";
 import { readGlycemicIndexes } from "./glycemicIndexes";
 import { readCsv } from "./readCsv";
 
 const CURATED_DIRECTORY = "data/foods";
-const OUTPUT_PATH = "assets/data/foods.json";
 
 function readSources(sourceDirectory: string): FoodSources {
   const conventions = readCsv<"id" | "grams">("data/portion-conventions.csv");
@@ -48,5 +48,5 @@ const sourceDirectory = process.argv[2] ?? exitWithError("Usage: npm run foods:b
 const { foods, errors } = buildTable(readSources(sourceDirectory));
 if (errors.length > 0) exitWithError(errors.join("\n"));
 
-writeFileSync(OUTPUT_PATH, `[\n${foods.map(food => JSON.stringify(food)).join(",\n")}\n]\n`);
-console.log(`Wrote ${foods.length} foods to ${OUTPUT_PATH}`);
+writeFileSync(FOOD_TABLE_PATH, `[\n${foods.map(food => JSON.stringify(food)).join(",\n")}\n]\n`);
+console.log(`Wrote ${foods.length} foods to ${FOOD_TABLE_PATH}`);

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Food } from "@/entities/food/model/food";
+import { buildSearchKeys } from "@/entities/food/search";
 
 import { type PortionSources, resolvePortion } from "./resolvePortion";
 
@@ -57,5 +58,6 @@ export function buildFood(curatedRow: Record<string, string>, sources: FoodSourc
     commonnessUs: row.commonness_us,
     commonnessKr: row.commonness_kr,
     reportCount: sourceRow.reportCount,
+    searchKeys: buildSearchKeys([row.name_en, row.name_ko], row.aliases),
   };
 }

@@ -1,5 +1,7 @@
 import type { Portion } from "@/shared/lib/serving/portion";
 
+import type { SearchKeys } from "../search";
+
 /** Whether `gi` was measured on this food or borrowed from a similar one. */
 export type GiBasis = "same" | "similar";
 
@@ -23,4 +25,6 @@ export interface Food {
   commonnessKr: number;
   /** Reports in the US dietary survey; 0 for foods of other tables. */
   reportCount: number;
+  /** Derived from the names and aliases when the table is built. */
+  searchKeys: SearchKeys;
 }

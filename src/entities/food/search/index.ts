@@ -1,0 +1,3 @@
+export { findLiteralMatch } from "./literalMatch";
+export { searchFoods } from "./searchFoods";
+export { buildSearchKeys, type SearchableFood, type SearchKeys } from "./searchKeys";

@@ -1,0 +1,49 @@
+import { removeAmounts } from "./amounts";
+import { matchWithoutExtraWords } from "./extraWords";
+import { hasHangul } from "./hangul";
+import { type Match, matchFoods, type MatchTier } from "./matching";
+import { splitWords } from "./normalize";
+import { isTierAtLeast, type RankingOptions, rankMatches } from "./ranking";
+import type { SearchableFood } from "./searchKeys";
+import { listSynonymVariants } from "./synonyms";
+import { matchCheonjiinState, matchWithTypo } from "./typos";
+
+/** Bounds the cost of pasted text. A longer name still matches by its prefix. */
+const MAX_QUERY_LENGTH = 100;
+/** The fallbacks scan the foods several times per word, and a longer text is not the name of a food. */
+const MAX_FALLBACK_WORD_COUNT = 6;
+
+function hasTierAtLeast(matches: Match<SearchableFood>[], minimumTier: MatchTier): boolean {
+  return matches.some(({ tier }) => isTierAtLeast(tier, minimumTier));
+}
+
+function matchWithSynonyms<T extends SearchableFood>(foods: readonly T[], words: string[]): Match<T>[] {
+  return matchFoods(foods, words).concat(...listSynonymVariants(words).map(variant => matchFoods(foods, variant, 1)));
+}
+
+/** Reads `typedWords` ever more loosely, and stops at the first step that gives a good match. */
+function findMatches<T extends SearchableFood>(foods: readonly T[], typedWords: string[]): Match<T>[] {
+  // A number may belong to the name ("7up"), so the query is tried as typed before its amount is removed.
+  let matches = matchWithSynonyms(foods, typedWords);
+  const words = removeAmounts(typedWords);
+  const hasAmount = words.join(" ") !== typedWords.join(" ");
+  if (hasAmount && !hasTierAtLeast(matches, "exactAlias")) matches = matches.concat(matchWithSynonyms(foods, words));
+  if (hasTierAtLeast(matches, "wordPrefixes") || words.length > MAX_FALLBACK_WORD_COUNT) return matches;
+
+  matches = matches.concat(matchCheonjiinState(foods, words), matchWithTypo(foods, words));
+  return matches.length > 0 ? matches : matchWithoutExtraWords(foods, words);
+}
+
+/**
+ * Returns up to `options.limit` of `foods` that match `query` in either language, best first.
+ * A query in Hangul is ranked by Korean eating habits whatever `options.language` is.
+ */
+export function searchFoods<T extends SearchableFood>(
+  foods: readonly T[],
+  query: string,
+  options: RankingOptions,
+): T[] {
+  const words = splitWords(query.trim().slice(0, MAX_QUERY_LENGTH));
+  const language = words.some(hasHangul) ? "ko" : options.language;
+  return rankMatches(findMatches(foods, words), { ...options, language });
+}
