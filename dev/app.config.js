@@ -1,16 +1,18 @@
 const path = require("node:path");
 const { getConfig } = require("expo/config");
 
-const { name, slug, scheme, version, orientation, userInterfaceStyle } = getConfig(path.dirname(__dirname)).exp;
+const appDirectory = path.dirname(__dirname);
+const { name, slug, scheme, version, orientation, userInterfaceStyle, web } = getConfig(appDirectory).exp;
 
 // This project root is only served and never prebuilt, so it needs none of the app's native settings or plugins.
 /** @type {import("expo/config").ExpoConfig} */
 module.exports = {
   name,
+  // The QR code opens the development build through the exp+<slug> scheme.
   slug,
   scheme,
   version,
   orientation,
   userInterfaceStyle,
-  web: { output: "single", favicon: "../assets/images/favicon.png" },
+  web: { ...web, favicon: path.join(appDirectory, web.favicon) },
 };
