@@ -26,6 +26,8 @@ const AMOUNT_PATTERNS = [
   `(?: ${NUMBER})+(?: ${SIZE})?(?: ${UNIT})?(?: of)?`,
   // "glass of milk"
   `(?: ${SIZE})? ${UNIT} of`,
+  // "pepperoni pizza slice"
+  " (?:slice|piece|serving)s?(?= $)",
 ];
 /** A percentage describes the food ("2% milk") and is not an amount. */
 const AMOUNT = new RegExp(`(?:${AMOUNT_PATTERNS.join("|")})(?= (?!%))`, "g");

@@ -1,13 +1,16 @@
 import { findHeadWord, removeStopWords } from "./english";
-import { type Match, matchFoods, type MatchTier } from "./matching";
+import { convertToKeystrokes, isConsonantsOnly } from "./hangul";
+import { type Match, type MatchTier, matchWithSynonyms } from "./matching";
 import { isTierAtLeast } from "./ranking";
 import type { SearchableFood } from "./searchKeys";
 
 const KOREAN_COMPOUND = /^[가-힣]{2,11}[가-힣ㄱ-ㅎ]$/;
-/** A shorter remainder matches the start of some food by chance. */
+/** In keystrokes. A shorter remainder matches the start of some food by chance. */
 const MIN_PREFIX_LENGTH = 3;
-/** A single syllable cut from a compound is a food by chance: the 차 of 자동차. */
-const MIN_COMPOUND_PART_LENGTH = 2;
+/** The same for the ending of a compound, which has no space to mark where the food starts. */
+const MIN_ENDING_PREFIX_LENGTH = 5;
+/** Ranks Lasagna above the more common Chicken for "chicken lasagna". */
+const DROPPED_HEAD_REWRITE_COUNT = 5;
 
 /** A part of a query, and the weakest tier at which that part still identifies a food. */
 interface Subquery {
@@ -19,37 +22,52 @@ function removeWord(words: string[], removedIndex: number): string[] {
   return words.filter((_, index) => index !== removedIndex);
 }
 
-/** Returns groups of subqueries, best first: fewer dropped words, then those that keep the head word. */
+/**
+ * Returns groups of subqueries, best first: the foods on either side of "with", then `phrase` without one word,
+ * then without two.
+ */
 function listPhraseSubqueries(phrase: string[]): Subquery[][] {
   const words = removeStopWords(phrase);
-  const headWord = findHeadWord(phrase) ?? "";
+  const withIndex = phrase.indexOf("with");
+  const sides = withIndex > 0 ? [phrase.slice(0, withIndex), phrase.slice(withIndex + 1)] : [];
   const withoutOneWord = words.map((_, index): Subquery => {
     const keptWords = removeWord(words, index);
-    const mayBeIncomplete = index < words.length - 1 && keptWords.join("").length >= MIN_PREFIX_LENGTH;
-    return { words: keptWords, minimumTier: mayBeIncomplete ? "keystrokePrefix" : "wholeWords" };
+    const mayBeIncomplete =
+      index < words.length - 1 && convertToKeystrokes(keptWords.join("")).length >= MIN_PREFIX_LENGTH;
+    return { words: keptWords, minimumTier: mayBeIncomplete ? "keystrokePrefix" : "headWord" };
   });
-  const withoutTwoWords = words.flatMap((_, secondIndex) =>
-    words.slice(0, secondIndex).map((__, firstIndex): Subquery => ({
-      words: removeWord(removeWord(words, secondIndex), firstIndex),
-      minimumTier: "headWord",
-    })),
+  const withoutTwoWords = withoutOneWord.flatMap((subquery, removedIndex) =>
+    subquery.words.slice(0, removedIndex).map((_, index) => removeWord(subquery.words, index)),
   );
-  return [withoutOneWord, withoutTwoWords].flatMap(subqueries => [
-    subqueries.filter(subquery => subquery.words.includes(headWord)),
-    subqueries.filter(subquery => !subquery.words.includes(headWord)),
-  ]);
+  return [
+    sides.map(keptWords => ({ words: keptWords, minimumTier: "sameWords" })),
+    withoutOneWord,
+    withoutTwoWords.map(keptWords => ({ words: keptWords, minimumTier: "sameWords" })),
+  ];
+}
+
+/** A single syllable cut from a compound is a food by chance: the 차 of 자동차. */
+function isCompoundPart(text: string): boolean {
+  return text.length > 1;
+}
+
+function getEndingMinimumTier(ending: string): MatchTier {
+  const isMidSyllable = isConsonantsOnly(ending.slice(-1));
+  return isMidSyllable || convertToKeystrokes(ending).length >= MIN_ENDING_PREFIX_LENGTH
+    ? "keystrokePrefix"
+    : "headWord";
 }
 
 /** Returns groups of subqueries, best first: `compound` as two words, then ever shorter endings, then beginnings. */
 function listCompoundSubqueries(compound: string): Subquery[][] {
   const splitIndexes = Array.from({ length: compound.length - 1 }, (_, index) => index + 1);
   const wordPairs = splitIndexes.map(index => [compound.slice(0, index), compound.slice(index)]);
-  const endings = splitIndexes.map(index => compound.slice(index));
-  const beginnings = splitIndexes.map(index => compound.slice(0, -index));
-  const parts = [...endings, ...beginnings].filter(part => part.length >= MIN_COMPOUND_PART_LENGTH);
+  const endings = splitIndexes.map(index => compound.slice(index)).filter(isCompoundPart);
+  const beginnings = splitIndexes.map(index => compound.slice(0, -index)).filter(isCompoundPart);
   return [
     wordPairs.map(words => ({ words, minimumTier: "wholeWords" })),
-    ...parts.map((part): Subquery[] => [{ words: [part], minimumTier: "headWord" }]),
+    ...endings.map((ending): Subquery[] => [{ words: [ending], minimumTier: getEndingMinimumTier(ending) }]),
+    ...beginnings.map((beginning): Subquery[] => [{ words: [beginning], minimumTier: "headWord" }]),
   ];
 }
 
@@ -60,10 +78,13 @@ function listSubqueries(words: string[]): Subquery[][] {
 
 /** Matches the largest part of `words` that names a food: "lasagna" of "homemade lasagna", 돈가스 of 수제돈가스. */
 export function matchWithoutExtraWords<T extends SearchableFood>(foods: readonly T[], words: string[]): Match<T>[] {
+  const headWord = findHeadWord(words) ?? "";
   for (const subqueries of listSubqueries(words)) {
-    const matches = subqueries.flatMap(subquery =>
-      matchFoods(foods, subquery.words).filter(({ tier }) => isTierAtLeast(tier, subquery.minimumTier)),
-    );
+    const matches = subqueries.flatMap(subquery => {
+      const rewriteCount = subquery.words.includes(headWord) ? 0 : DROPPED_HEAD_REWRITE_COUNT;
+      const subqueryMatches = matchWithSynonyms(foods, subquery.words, rewriteCount);
+      return subqueryMatches.filter(({ tier }) => isTierAtLeast(tier, subquery.minimumTier));
+    });
     if (matches.length > 0) return matches;
   }
   return [];

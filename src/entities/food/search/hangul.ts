@@ -1,5 +1,10 @@
 import { assemble, disassemble, getChoseong } from "es-hangul";
 
+const VOWEL = "ㅗ[ㅏㅐㅣ]|ㅜ[ㅓㅔㅣ]|ㅡㅣ|[ㅏ-ㅣ]";
+const FINAL_CONSONANT = "ㄱㅅ|ㄴ[ㅈㅎ]|ㄹ[ㄱㅁㅂㅅㅌㅍㅎ]|ㅂㅅ|(?![ㄸㅃㅉ])[ㄱ-ㅎ]";
+/** Only valid syllables, because `assemble` throws on other sequences. A consonant before a vowel starts the next. */
+const SYLLABLE_KEYSTROKES = new RegExp(`[ㄱ-ㅎ](?:${VOWEL})(?:(?:${FINAL_CONSONANT})(?![ㅏ-ㅣ]))?`, "g");
+
 /** What a jamo can still become on a Cheonjiin keyboard, which builds vowels by stroke and cycles consonants. */
 const CHEONJIIN_SUCCESSORS: Record<string, string[]> = {
   ㅣ: ["ㅏ", "ㅐ", "ㅑ", "ㅒ"],
@@ -42,7 +47,7 @@ export function convertToKeystrokes(text: string): string {
 
 /** The inverse of `convertToKeystrokes`. Jamo that form no syllable stay as they are. */
 export function convertToSyllables(keystrokes: string): string {
-  return keystrokes.replace(/[ㄱ-ㅎ][ㅏ-ㅣ]+(?:[ㄱ-ㅎ](?![ㅏ-ㅣ]))*/g, syllable => assemble([...syllable]));
+  return keystrokes.replace(SYLLABLE_KEYSTROKES, syllable => assemble([...syllable]));
 }
 
 /** Returns the initial consonant of each Hangul syllable in `text`, along with its standalone consonants. */

@@ -24,25 +24,43 @@ function mapKeystrokes(name: string): { keystrokes: string; ranges: TextRange[] 
   return { keystrokes, ranges };
 }
 
-/**
- * Returns the part of `name` that spells `query`, ignoring case, accents, spaces, punctuation, an amount,
- * a plural ending and an incomplete last syllable. Returns null for any other match, such as an alias or a typo.
- */
-export function findLiteralMatch(name: string, query: string): TextRange | null {
+function findRanges(name: string, searchString: string): TextRange[] {
   const { keystrokes, ranges } = mapKeystrokes(name);
-  const words = splitWords(query);
-  const searchString = [words, removeAmounts(words)]
-    .map(variant => convertToKeystrokes(variant.join("")))
-    .flatMap(text => [text, ...listSingularForms(text)])
-    .find(text => text !== "" && keystrokes.includes(text));
-  if (!searchString) return null;
-
-  const matches = findOccurrences(keystrokes, searchString).flatMap(index => {
+  return findOccurrences(keystrokes, searchString).flatMap(index => {
     const first = ranges[index];
     const last = ranges[index + searchString.length - 1];
     const startsMidSyllable = first?.start === ranges[index - 1]?.start;
     return first && last && !startsMidSyllable ? { start: first.start, end: last.end } : [];
   });
-  const wordStartMatch = matches.find(({ start }) => start === 0 || /[\s(-]/.test(name.charAt(start - 1)));
-  return wordStartMatch ?? matches[0] ?? null;
+}
+
+/** Prefers complete syllables (밥 also spells the start of 바비큐), then the start of a word. */
+function findBestRange(name: string, searchString: string): TextRange | undefined {
+  const ranges = findRanges(name, searchString);
+  const completeRanges = ranges.filter(
+    ({ start, end }) => mapKeystrokes(name.slice(start, end)).keystrokes === searchString,
+  );
+  const candidates = completeRanges.length > 0 ? completeRanges : ranges;
+  return candidates.find(({ start }) => start === 0 || /[\s(-]/.test(name.charAt(start - 1))) ?? candidates[0];
+}
+
+/**
+ * Returns the part of `name` that spells `query`, ignoring case, accents, spaces, punctuation, an amount,
+ * a plural ending and an incomplete last syllable. Returns null for any other match, such as an alias or a typo.
+ */
+export function findLiteralMatch(name: string, query: string): TextRange | null {
+  const words = splitWords(query);
+  const searchStrings = [words, removeAmounts(words)]
+    .map(variant => convertToKeystrokes(variant.join("")))
+    .flatMap(text => [text, ...listSingularForms(text)])
+    .filter(Boolean);
+
+  for (const searchString of new Set(searchStrings)) {
+    const range = findBestRange(name, searchString);
+    if (!range) continue;
+    // "eggs" marks "Egg" in "Egg salad", not "Egg s".
+    const isPluralEndingInNextWord = /\ss$/i.test(name.slice(range.start, range.end)) && words.at(-1) !== "s";
+    if (!isPluralEndingInNextWord) return range;
+  }
+  return null;
 }

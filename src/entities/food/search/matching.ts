@@ -1,6 +1,7 @@
 import { removeStopWords } from "./english";
 import { buildQuery, type Pattern, type Query, type Term } from "./query";
-import { KEY_BOUNDARY, type SearchableFood, type SearchKeys } from "./searchKeys";
+import { KEY_BOUNDARY, NAME_END, type SearchableFood, type SearchKeys } from "./searchKeys";
+import { listSynonymVariants } from "./synonyms";
 
 export type MatchTier =
   /** The whole name, spaces aside: "corn bread" for Cornbread. */
@@ -27,7 +28,9 @@ export type MatchTier =
 export interface Match<T extends SearchableFood> {
   food: T;
   tier: MatchTier;
-  /** How many changes to the typed query this match took, such as a synonym or a dropped word. */
+  /** Whether the query occurs in the food's names, rather than only in its aliases. */
+  isInName: boolean;
+  /** Changes to the typed query behind this match, such as a synonym. An unlikely change counts as several. */
   rewriteCount: number;
 }
 
@@ -71,6 +74,12 @@ function findMatchTier(keys: SearchKeys, query: Query): MatchTier | null {
   return null;
 }
 
+function isQueryInName({ keystrokes, initials }: SearchKeys, query: Query): boolean {
+  if (query.isInitials) return initials.indexOf(query.required.text) < initials.indexOf(KEY_BOUNDARY, 1);
+  const names = keystrokes.slice(0, keystrokes.lastIndexOf(NAME_END));
+  return names.includes(query.required.text) && query.terms.every(({ stem }) => names.includes(stem));
+}
+
 /** Returns the foods that may match `query`, at the cost of one `includes` call each. */
 export function filterCandidates<T extends SearchableFood>(foods: readonly T[], query: Query): T[] {
   const { field, text } = query.required;
@@ -89,7 +98,17 @@ export function matchFoods<T extends SearchableFood>(
   const matches: Match<T>[] = [];
   for (const food of filterCandidates(foods, query)) {
     const tier = findMatchTier(food.searchKeys, query);
-    if (tier) matches.push({ food, tier, rewriteCount });
+    if (tier) matches.push({ food, tier, isInName: isQueryInName(food.searchKeys, query), rewriteCount });
   }
   return matches;
+}
+
+/** Like `matchFoods`, adding the matches of each synonym variant of `words`. A food may occur more than once. */
+export function matchWithSynonyms<T extends SearchableFood>(
+  foods: readonly T[],
+  words: string[],
+  rewriteCount = 0,
+): Match<T>[] {
+  const synonymMatches = listSynonymVariants(words).flatMap(variant => matchFoods(foods, variant, rewriteCount + 1));
+  return matchFoods(foods, words, rewriteCount).concat(synonymMatches);
 }

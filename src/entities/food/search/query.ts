@@ -4,9 +4,11 @@ import { KEY_BOUNDARY, NAME_END, type SearchKeys } from "./searchKeys";
 
 /** Shorter English text occurs inside too many unrelated words: "tea" in "steak". */
 const MIN_SUBSTRING_LENGTH = 4;
+/** Shorter text spans two words by chance ("naan" in "tuna and"), not for lack of a space ("hotdog"). */
+const MIN_JOINED_WORDS_LENGTH = 6;
 
 /** Syllables that name a kind of food at the end of a compound (미역국, 단감), unlike the 치 of 김치. */
-const ONE_SYLLABLE_NOUNS = "밥국탕죽떡빵면전찜회묵젓장잼엿차술주즙콩살알감배귤김무파닭게햄";
+const ONE_SYLLABLE_NOUNS = "밥국탕죽떡빵면전찜회묵젓장잼엿차술주즙콩살알감귤무햄";
 
 /** A test that `field` of a food's search keys contains `text`. */
 export interface Pattern {
@@ -18,6 +20,8 @@ export interface Pattern {
 export interface Term {
   /** The word and its singular and plural forms. */
   forms: string[];
+  /** The keystrokes that all forms start with: "berr" for "berry" and "berries". */
+  stem: string;
   /** Each form as it appears in `SearchKeys.words` when it is a whole word. */
   wholeWords: string[];
   wordPrefix: Pattern;
@@ -48,29 +52,34 @@ function delimitWord(word: string): string {
 }
 
 function buildWordPrefixPattern(word: string): Pattern {
-  if (!hasHangul(word)) return { field: "words", text: ` ${word}` };
-  return { field: isConsonantsOnly(word) ? "initials" : "keystrokes", text: convertToKeystrokes(word) };
+  if (isConsonantsOnly(word)) return { field: "initials", text: convertToKeystrokes(word) };
+  if (/^[가-힣]/.test(word)) return { field: "keystrokes", text: convertToKeystrokes(word) };
+  return { field: "words", text: ` ${word}` };
+}
+
+function buildSubstringPattern(word: string): Pattern {
+  const isTooShort = /^[a-z\d]+$/.test(word) && word.length < MIN_SUBSTRING_LENGTH;
+  if (isTooShort || hasHangul(word)) return buildWordPrefixPattern(word);
+  return { field: word.length < MIN_JOINED_WORDS_LENGTH ? "words" : "keystrokes", text: word };
+}
+
+function findCommonPrefix(texts: string[]): string {
+  let prefix = texts[0] ?? "";
+  for (const text of texts) {
+    while (!text.startsWith(prefix)) prefix = prefix.slice(0, -1);
+  }
+  return prefix;
 }
 
 function buildTerm(word: string): Term {
   const forms = listWordForms(word);
-  const wordPrefix = buildWordPrefixPattern(word);
-  const isTooShort = /^[a-z\d]+$/.test(word) && word.length < MIN_SUBSTRING_LENGTH;
   return {
     forms,
+    stem: convertToKeystrokes(findCommonPrefix(forms)),
     wholeWords: forms.map(delimitWord),
-    wordPrefix,
-    substring: isTooShort || hasHangul(word) ? wordPrefix : { field: "keystrokes", text: word },
+    wordPrefix: buildWordPrefixPattern(word),
+    substring: buildSubstringPattern(word),
   };
-}
-
-/** Returns the keystrokes that all forms of `term` start with: "berr" for "berry" and "berries". */
-function getStem({ forms }: Term): string {
-  let stem = forms[0] ?? "";
-  for (const form of forms) {
-    while (!form.startsWith(stem)) stem = stem.slice(0, -1);
-  }
-  return convertToKeystrokes(stem);
 }
 
 function buildRequiredPattern(terms: Term[], keystrokes: string): Pattern {
@@ -78,7 +87,7 @@ function buildRequiredPattern(terms: Term[], keystrokes: string): Pattern {
   if (/^[a-zㄱ-ㅎ]$/.test(keystrokes)) return { field: "keystrokes", text: KEY_BOUNDARY + keystrokes };
   if (isConsonantsOnly(keystrokes)) return { field: "initials", text: keystrokes };
 
-  const stems = terms.map(getStem).filter(stem => !isConsonantsOnly(stem));
+  const stems = terms.map(({ stem }) => stem).filter(stem => !isConsonantsOnly(stem));
   const longestStem = stems.reduce((longest, stem) => (stem.length > longest.length ? stem : longest), "");
   return { field: "keystrokes", text: longestStem };
 }

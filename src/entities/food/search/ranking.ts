@@ -2,27 +2,29 @@ import type { Match, MatchTier } from "./matching";
 import { KEY_BOUNDARY, type SearchableFood } from "./searchKeys";
 
 /**
- * Popularity and the logged bonus add up to less than 150. They reorder foods within a group of close tiers,
- * and never across the gaps below `exactName`, `exactInitials` and `wordPrefixes`.
+ * The tiers form four groups: the exact name, other whole keys, parts of keys, and substrings. The adjustments below
+ * reorder foods within a group, and together are smaller than the gap between two groups.
  */
 const TIER_SCORES: Record<MatchTier, number> = {
-  exactName: 700,
-  exactAlias: 500,
-  sameWords: 485,
-  exactInitials: 485,
-  headWord: 245,
-  wholeWords: 225,
-  prefix: 220,
-  keystrokePrefix: 208,
-  wordPrefixes: 195,
+  exactName: 3000,
+  exactAlias: 2015,
+  sameWords: 2000,
+  exactInitials: 2000,
+  headWord: 1050,
+  wholeWords: 1030,
+  prefix: 1025,
+  keystrokePrefix: 1013,
+  wordPrefixes: 1000,
   substring: 0,
 };
 
 const LOCAL_COMMONNESS_WEIGHT = 10;
 const FOREIGN_COMMONNESS_WEIGHT = 1;
-/** Exceeds any difference in popularity, so a logged food leads its tier. */
+/** Exceeds any difference in popularity, so a logged food leads the foods that match equally well. */
 const LOGGED_BONUS = 65;
 const REWRITE_PENALTY = 10;
+/** A row does not show aliases, so "ban" should not put Sausage ("banger") above Banana bread. */
+const PARTIAL_ALIAS_PENALTY = 25;
 
 export interface RankingOptions {
   /** Selects whose eating habits count: the US for "en", Korea for "ko". */
@@ -42,9 +44,14 @@ function calculatePopularity(food: SearchableFood, language: RankingOptions["lan
   return commonness + Math.log10(1 + food.reportCount);
 }
 
-function calculateScore({ food, tier, rewriteCount }: Match<SearchableFood>, options: RankingOptions): number {
-  const loggedBonus = options.loggedFoodIds.has(food.id) ? LOGGED_BONUS : 0;
-  return TIER_SCORES[tier] + calculatePopularity(food, options.language) + loggedBonus - rewriteCount * REWRITE_PENALTY;
+function calculateRelevance({ tier, isInName, rewriteCount }: Match<SearchableFood>): number {
+  const aliasPenalty = isInName || isTierAtLeast(tier, "sameWords") ? 0 : PARTIAL_ALIAS_PENALTY;
+  return TIER_SCORES[tier] - aliasPenalty - rewriteCount * REWRITE_PENALTY;
+}
+
+function calculateScore(match: Match<SearchableFood>, options: RankingOptions): number {
+  const loggedBonus = options.loggedFoodIds.has(match.food.id) ? LOGGED_BONUS : 0;
+  return calculateRelevance(match) + calculatePopularity(match.food, options.language) + loggedBonus;
 }
 
 /** The first key of `initials` is the Korean name, and the first key of `words` the English one. */
@@ -54,13 +61,19 @@ function getNameLength({ searchKeys }: SearchableFood, language: RankingOptions[
 
 /** Returns the best `options.limit` distinct foods. Among equal scores, the shorter name is the plainer food. */
 export function rankMatches<T extends SearchableFood>(matches: Match<T>[], options: RankingOptions): T[] {
-  const rankedFoods = matches
-    .map(match => ({
-      food: match.food,
-      score: calculateScore(match, options),
-      nameLength: getNameLength(match.food, options.language),
-    }))
-    .sort((first, second) => second.score - first.score || first.nameLength - second.nameLength)
-    .map(({ food }) => food);
-  return [...new Set(rankedFoods)].slice(0, options.limit);
+  const bestScores = new Map<T, number>();
+  for (const match of matches) {
+    const score = calculateScore(match, options);
+    if (score > (bestScores.get(match.food) ?? -Infinity)) bestScores.set(match.food, score);
+  }
+
+  // One letter matches a third of the table. A native numeric sort finds the cutoff without calling a comparator.
+  const cutoffScore = Float64Array.from(bestScores.values()).sort()[bestScores.size - options.limit] ?? -Infinity;
+  const results: { food: T; score: number; nameLength: number }[] = [];
+  bestScores.forEach((score, food) => {
+    if (score >= cutoffScore) results.push({ food, score, nameLength: getNameLength(food, options.language) });
+  });
+
+  results.sort((first, second) => second.score - first.score || first.nameLength - second.nameLength);
+  return results.slice(0, options.limit).map(({ food }) => food);
 }

@@ -1,11 +1,10 @@
 import { removeAmounts } from "./amounts";
 import { matchWithoutExtraWords } from "./extraWords";
 import { hasHangul } from "./hangul";
-import { type Match, matchFoods, type MatchTier } from "./matching";
+import { type Match, type MatchTier, matchWithSynonyms } from "./matching";
 import { splitWords } from "./normalize";
 import { isTierAtLeast, type RankingOptions, rankMatches } from "./ranking";
 import type { SearchableFood } from "./searchKeys";
-import { listSynonymVariants } from "./synonyms";
 import { matchCheonjiinState, matchWithTypo } from "./typos";
 
 /** Bounds the cost of pasted text. A longer name still matches by its prefix. */
@@ -15,10 +14,6 @@ const MAX_FALLBACK_WORD_COUNT = 6;
 
 function hasTierAtLeast(matches: Match<SearchableFood>[], minimumTier: MatchTier): boolean {
   return matches.some(({ tier }) => isTierAtLeast(tier, minimumTier));
-}
-
-function matchWithSynonyms<T extends SearchableFood>(foods: readonly T[], words: string[]): Match<T>[] {
-  return matchFoods(foods, words).concat(...listSynonymVariants(words).map(variant => matchFoods(foods, variant, 1)));
 }
 
 /** Reads `typedWords` ever more loosely, and stops at the first step that gives a good match. */

@@ -38,6 +38,7 @@ function removeQualifier(name: string): string {
   return name.replace(/\(.*?\)|,.*/g, "");
 }
 
+/** In each field, the keys of `names` come first and keep their order. */
 export function buildSearchKeys(names: string[], aliases: string[]): SearchKeys {
   const nameKeys = names.map(splitWords);
   const aliasKeys = aliases.map(splitWords);

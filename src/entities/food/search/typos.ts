@@ -10,8 +10,9 @@ import type { SearchableFood } from "./searchKeys";
 
 /** Four letters, or two syllables. Nearly every shorter word is one edit away from some food. */
 const CORRECTABLE_WORD = /^(?:[a-z]{4,}|[ㄱ-ㅣ]*(?:[가-힣][ㄱ-ㅣ]*){2,})$/;
-/** The same holds for the start of a word below this keystroke count. */
-const MIN_PREFIX_CORRECTION_LENGTH = 5;
+/** From this keystroke count, a misspelled word may also be incomplete or inflected. */
+const MIN_DISTINCTIVE_LENGTH = 5;
+const FIRST_LETTER_REWRITE_COUNT = 3;
 
 function transposeCharacters(text: string, index: number): string {
   return text.slice(0, index - 1) + text.charAt(index) + text.charAt(index - 1) + text.slice(index + 1);
@@ -48,19 +49,25 @@ function findCorrections(foods: readonly SearchableFood[], typed: string): strin
   return [...candidates].filter(candidate => !/\s/.test(candidate) && isOneEditApart(typed, candidate));
 }
 
+/** A plural ending or a wrongly doubled letter ("brocolli") is not counted as the one typing error. */
+function listSpellings(typed: string): string[] {
+  const spellings = new Set([typed, ...listSingularForms(typed), typed.replace(/([a-z])\1/g, "$1")]);
+  return [...spellings].filter(spelling => spelling === typed || spelling.length >= MIN_DISTINCTIVE_LENGTH);
+}
+
 function matchCorrectedWord<T extends SearchableFood>(foods: readonly T[], words: string[], word: string): Match<T>[] {
   const otherWords = removeStopWords(words).filter(other => other !== word);
   const candidates = otherWords.length > 0 ? filterCandidates(foods, buildQuery(otherWords)) : foods;
   const typed = convertToKeystrokes(word);
-  const corrections = new Set([typed, ...listSingularForms(typed)].flatMap(form => findCorrections(candidates, form)));
+  const corrections = new Set(listSpellings(typed).flatMap(spelling => findCorrections(candidates, spelling)));
 
   return [...corrections].flatMap(correction => {
     // Typing errors are rare in the first letter, so such a correction needs a closer match and ranks lower.
     const keepsFirstLetter = correction[0] === typed[0];
-    const allowsPrefix = keepsFirstLetter && typed.length >= MIN_PREFIX_CORRECTION_LENGTH;
-    const minimumTier: MatchTier = allowsPrefix ? "wordPrefixes" : "wholeWords";
+    const allowsPrefix = keepsFirstLetter && typed.length >= MIN_DISTINCTIVE_LENGTH;
+    const minimumTier: MatchTier = allowsPrefix ? "wordPrefixes" : "headWord";
     const correctedWords = words.map(other => (other === word ? convertToSyllables(correction) : other));
-    const matches = matchFoods(candidates, correctedWords, keepsFirstLetter ? 1 : 3);
+    const matches = matchFoods(candidates, correctedWords, keepsFirstLetter ? 1 : FIRST_LETTER_REWRITE_COUNT);
     return matches.filter(({ tier }) => isTierAtLeast(tier, minimumTier));
   });
 }

@@ -1,0 +1,98 @@
+import { buildSearchKeys, searchFoods } from "..";
+import foodTable from "../../../../../assets/data/foods.json";
+import type { Food } from "../../model/food";
+import { convertToKeystrokes, convertToSyllables } from "../hangul";
+
+const FOODS = foodTable as Food[];
+const COMMON_FOODS = FOODS.filter(food => food.commonnessUs >= 4 || food.commonnessKr >= 4);
+
+function searchTable(query: string, foods = FOODS): Food[] {
+  return searchFoods(foods, query, { language: "en", loggedFoodIds: new Set(), limit: 10 });
+}
+
+function listTypingStates(text: string): string[] {
+  const keystrokes = convertToKeystrokes(text);
+  return [...keystrokes].map((_, index) => convertToSyllables(keystrokes.slice(0, index + 1)));
+}
+
+/** Measures the work of a search in a way that does not depend on the machine's speed. */
+function countKeyReadsPerFood(query: string): number {
+  let readCount = 0;
+  const foods = FOODS.map(food =>
+    Object.defineProperty({ ...food }, "searchKeys", {
+      get: () => {
+        readCount += 1;
+        return food.searchKeys;
+      },
+    }),
+  );
+  searchTable(query, foods);
+  return readCount / FOODS.length;
+}
+
+describe("searchFoods over the bundled table", () => {
+  it("uses keys that are up to date with the names and aliases", () => {
+    const expectedKeys = FOODS.map(food => buildSearchKeys([food.nameEn, food.nameKo], food.aliases));
+
+    expect(FOODS.map(food => food.searchKeys)).toEqual(expectedKeys);
+  });
+
+  it.each([
+    ["peach", /^Peach$/],
+    ["peaches", /^Peach$/],
+    ["rice", /^Cooked white rice$/],
+    ["bread rye", /^Rye bread$/],
+    ["corn bread", /^Cornbread$/],
+    ["creme", /cr[eè]me/i],
+    ["crepe (", /^Crepe$/],
+    ["tortila", /tortilla$/i],
+    ["aubergine", /eggplant$/i],
+    ["pbj", /^Peanut butter and jelly sandwich$/],
+    ["3 pancakes", /^Pancake$/],
+    ["2% milk", /^Reduced-fat milk/],
+    ["homemade lasagna", /^Lasagna$/],
+  ])("answers %j with an English name matching %s", (query, expectedName) => {
+    expect(searchTable(query)[0]?.nameEn).toMatch(expectedName);
+  });
+
+  it.each([
+    ["밥", /^쌀밥$/],
+    ["쇠고기", /소고기$/],
+    ["비냉", /^비빔냉면$/],
+    ["만두 5개", /만두$/],
+    ["찌개", /찌개$/],
+    ["감", /^단?감$/],
+  ])("answers %j with a Korean name matching %s", (query, expectedName) => {
+    expect(searchTable(query)[0]?.nameKo).toMatch(expectedName);
+  });
+
+  it.each(["부대 찌개", "부대찌게", "ㅂㄷㅉㄱ", "붇", "부대ㅉ", "부대찍"])("answers %j with 부대찌개", query => {
+    expect(searchTable(query)[0]?.nameKo).toBe("부대찌개");
+  });
+
+  it.each(["nameEn", "nameKo"] as const)("puts each common food first for its own %s", nameField => {
+    const missedFoods = COMMON_FOODS.filter(food => searchTable(food[nameField])[0] !== food);
+
+    expect(missedFoods.map(food => food[nameField])).toEqual([]);
+  });
+
+  it("has results at every keystroke of the Korean staples' names", () => {
+    const states = FOODS.filter(food => food.commonnessKr === 5).flatMap(food => listTypingStates(food.nameKo));
+
+    expect(states.filter(state => searchTable(state).length === 0)).toEqual([]);
+  });
+
+  it.each(["xyzzy", "asdf", "qwerty", "zzzz", "hello world", "ㅁㄴㅇㄹ", "뷁", "가나다라", "자동차", "없는음식"])(
+    "returns nothing for %j",
+    query => {
+      expect(searchTable(query)).toEqual([]);
+    },
+  );
+
+  it.each(["chikn rise and beens ", "a", "김치찌개된장국", "맛있는 김치 찌게 "])(
+    "scans the table only a few times for 500 pasted characters of %j",
+    text => {
+      expect(countKeyReadsPerFood("".padEnd(500, text))).toBeLessThan(10);
+    },
+  );
+});
