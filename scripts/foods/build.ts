@@ -1,7 +1,7 @@
 import { readdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import Big from "big.js";
+import { Big } from "big.js";
 
 import type { Food } from "@/entities/food/model/food";
 

@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import Big from "big.js";
+import { Big } from "big.js";
 
 import { readCsv } from "./readCsv";
 

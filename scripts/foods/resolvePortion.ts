@@ -1,4 +1,4 @@
-import type Big from "big.js";
+import type { Big } from "big.js";
 
 import { PORTION_LABELS, type Portion } from "@/shared/lib/serving/portion";
 
