@@ -1,10 +1,11 @@
+/* global __dirname */
 const path = require("node:path");
 const { getConfig } = require("expo/config");
 
 const appDirectory = path.dirname(__dirname);
-const { name, slug, scheme, version, orientation, userInterfaceStyle, web } = getConfig(appDirectory).exp;
+const { name, slug, scheme, version, orientation, userInterfaceStyle, ios, android, web } = getConfig(appDirectory).exp;
 
-// This project root is only served and never prebuilt, so it needs none of the app's native settings or plugins.
+// This project root is only served and never prebuilt, so it needs none of the app's plugins or native assets.
 /** @type {import("expo/config").ExpoConfig} */
 module.exports = {
   name,
@@ -14,5 +15,8 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
+  // The terminal's "i" and "a" keys find the installed development build by these identifiers.
+  ios: { bundleIdentifier: ios.bundleIdentifier },
+  android: { package: android.package },
   web: { ...web, favicon: path.join(appDirectory, web.favicon) },
 };
