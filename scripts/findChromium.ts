@@ -5,13 +5,13 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chro
 
 /** Returns the executable that `CHROMIUM_PATH` names, or else the first Chromium or Chrome on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH)) throw new Error(`CHROMIUM_PATH does not exist: ${CHROMIUM_PATH}`);
-    return CHROMIUM_PATH;
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (!existsSync(configuredPath)) throw new Error(`CHROMIUM_PATH does not exist: ${configuredPath}`);
+    return configuredPath;
   }
 
-  const directories: string[] = PATH.split(path.delimiter);
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const candidatePaths = EXECUTABLE_NAMES.flatMap(name => directories.map(directory => path.join(directory, name)));
   const executablePath = candidatePaths.find(existsSync);
   if (!executablePath) {
