@@ -70,3 +70,7 @@ export interface Portion {
   label: PortionLabel;
   grams: number;
 }
+
+export function isPortionLabel(text: string): text is PortionLabel {
+  return PORTION_LABELS.some(label => label === text);
+}

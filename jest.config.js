@@ -1,0 +1,19 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+/** Packages that ship untranspiled code, beyond those that jest-expo already transforms. */
+const UNTRANSPILED_PACKAGES = ["@shopify/flash-list", "react-error-boundary"];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
+      pattern.replace("(?!(", `(?!(${UNTRANSPILED_PACKAGES.join("|")}|`),
+    ),
+  };
+}
+
+module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 120_000 };

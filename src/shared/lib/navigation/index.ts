@@ -1,0 +1,2 @@
+export { type CloseOptions, useCloseScreen } from "./useCloseScreen";
+export { type DiscardGuard, useDiscardGuard } from "./useDiscardGuard";

@@ -1,0 +1,2 @@
+export { createRecordStore, hasNewerSchema, type RecordResult, type RecordStore } from "./recordStore";
+export { runBestEffort } from "./runBestEffort";

@@ -1,0 +1,24 @@
+import { createMMKV } from "react-native-mmkv";
+
+import type { KeyValueStorage } from "../types";
+
+/** Larger than one memory page, which is 4 KB or 16 KB depending on the phone. */
+const PADDING_LENGTH = 32 * 1024;
+
+export function createMmkvStorage(id: string): KeyValueStorage {
+  // The default strategy discards every key when one byte of the file is corrupt.
+  const mmkv = createMMKV({ id, recoveryStrategy: "recover-on-error" });
+
+  return {
+    getString: key => mmkv.getString(key),
+    set: (key, value) => mmkv.set(key, value),
+    remove: key => mmkv.remove(key),
+    getAllKeys: () => mmkv.getAllKeys(),
+    erase() {
+      // `clearAll` leaves the old text of the file's first page on disk, so padding overwrites it.
+      mmkv.clearAll();
+      mmkv.set("padding", "0".repeat(PADDING_LENGTH));
+      mmkv.clearAll();
+    },
+  };
+}

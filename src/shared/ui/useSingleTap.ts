@@ -1,0 +1,14 @@
+import { useRef } from "react";
+
+import { DOUBLE_TAP_INTERVAL_MS } from "./theme";
+
+/** Ignores the second tap of a double tap, which would land on whichever row has moved under the finger. */
+export function useSingleTap<Value>(handleTap: (value: Value) => void): (value: Value) => void {
+  const lastTapTime = useRef(-Infinity);
+
+  return value => {
+    if (performance.now() - lastTapTime.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastTapTime.current = performance.now();
+    handleTap(value);
+  };
+}
