@@ -1,0 +1,1 @@
+export { PreferenceStoreContext, usePreferences } from "./model/usePreferences";
