@@ -1,0 +1,1 @@
+export { CustomFoodsScreen as default } from "@/features/custom-foods";

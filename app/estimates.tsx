@@ -1,0 +1,1 @@
+export { EstimateGuideScreen as default } from "@/features/estimate-guide";

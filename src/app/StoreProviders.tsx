@@ -1,0 +1,40 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
+
+import { CatalogStoreContext } from "@/entities/food";
+import { MealStoresContext } from "@/entities/meal";
+import { PreferenceStoreContext } from "@/entities/preference";
+import { createRequiredContext } from "@/shared/lib/createRequiredContext";
+import { hasNewerSchema } from "@/shared/lib/storage";
+import { useServices } from "@/shared/services";
+
+import { createStores } from "./stores";
+
+const [DeleteAllDataContext, useDeleteAllData] = createRequiredContext<() => void>("DeleteAllDataContext");
+
+export { useDeleteAllData };
+
+export function StoreProviders({ children }: PropsWithChildren): ReactNode {
+  const services = useServices();
+  const [stores, setStores] = useState(() => createStores(services));
+
+  useEffect(() => {
+    if (!hasNewerSchema(services.keyValueStorage)) stores.deleteOrphanedPhotos();
+  }, [services, stores]);
+
+  function deleteAllData(): void {
+    // Photos go first: if that throws, the diary is still there from which to try again.
+    services.photoStorage.deleteAllPhotos();
+    services.keyValueStorage.erase();
+    setStores(createStores(services));
+  }
+
+  return (
+    <PreferenceStoreContext value={stores.preferenceStore}>
+      <CatalogStoreContext value={stores.catalogStore}>
+        <MealStoresContext value={stores}>
+          <DeleteAllDataContext value={deleteAllData}>{children}</DeleteAllDataContext>
+        </MealStoresContext>
+      </CatalogStoreContext>
+    </PreferenceStoreContext>
+  );
+}

@@ -1,0 +1,2 @@
+export { CustomFoodSheet } from "./ui/CustomFoodSheet";
+export { CustomFoodsScreen } from "./ui/CustomFoodsScreen";

@@ -1,0 +1,2 @@
+export { DisclaimerScreen } from "./ui/DisclaimerScreen";
+export { WelcomeScreen } from "./ui/WelcomeScreen";

@@ -1,0 +1,1 @@
+export { EstimateGuideScreen } from "./ui/EstimateGuideScreen";

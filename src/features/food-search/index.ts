@@ -1,0 +1,1 @@
+export { FoodSearchScreen } from "./ui/FoodSearchScreen";

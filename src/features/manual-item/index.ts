@@ -1,0 +1,1 @@
+export { ManualItemSheet } from "./ui/ManualItemSheet";

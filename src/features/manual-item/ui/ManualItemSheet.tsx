@@ -1,0 +1,73 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NutritionFields, type NutritionValues, useFoodCatalog, useNutritionForm } from "@/entities/food";
+import {
+  createDefaultItem,
+  createManualItem,
+  DEFAULT_GI,
+  type ItemValues,
+  TypedLoadPreview,
+  useDiary,
+  useDraftStore,
+  useItemText,
+  usePutItem,
+} from "@/entities/meal";
+import { useDiscardGuard } from "@/shared/lib/navigation";
+import { Button, DiscardDialog, playSelectionHaptic, Sheet, SwitchRow, useAttemptWrite } from "@/shared/ui";
+
+interface ManualItemSheetProps {
+  /** The name typed in Food Search. A recent manual item of that name supplies the other values. */
+  initialName?: string;
+  /** The draft item to change. */
+  itemId?: string;
+}
+
+export function ManualItemSheet({ initialName, itemId }: ManualItemSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatItemName } = useItemText();
+  const catalog = useFoodCatalog();
+  const diary = useDiary();
+  const draftStore = useDraftStore();
+  const putItem = usePutItem();
+  const attemptWrite = useAttemptWrite();
+
+  function findInitialItem(): ItemValues | undefined {
+    if (itemId) return draftStore.getState().items.find(({ id }) => id === itemId);
+    return diary.readRecentItems().find(({ sourceType, name }) => sourceType === "manual" && name === initialName);
+  }
+
+  const { form, values, loadValues, hasChanges } = useNutritionForm(() => {
+    const item = findInitialItem();
+    return item
+      ? { ...item, name: formatItemName(item), gi: item.giIsDefault ? null : item.gi }
+      : { name: initialName };
+  });
+  const guard = useDiscardGuard(hasChanges);
+  const [savesCustomFood, setSavesCustomFood] = useState(false);
+
+  function storeItem(validValues: NutritionValues): void {
+    putItem(
+      savesCustomFood ? createDefaultItem(catalog.saveCustomFood(validValues)) : createManualItem(validValues),
+      itemId,
+    );
+    playSelectionHaptic();
+  }
+
+  function handleSubmit(): void {
+    if (!values) return;
+    attemptWrite(() => guard.commitAndClose({ parentRoute: "food-search", commit: () => storeItem(values) }));
+  }
+
+  return (
+    <Sheet
+      title={t(itemId ? "manualItem.changeTitle" : "editor.addManually")}
+      footer={<Button label={t(itemId ? "common.update" : "common.add")} disabled={!values} onPress={handleSubmit} />}
+    >
+      <NutritionFields form={form} defaultGi={DEFAULT_GI} />
+      <SwitchRow label={t("manualItem.saveAsCustom")} isOn={savesCustomFood} onChange={setSavesCustomFood} />
+      <TypedLoadPreview values={loadValues} />
+      <DiscardDialog guard={guard} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { MealDetailScreen } from "./ui/MealDetailScreen";
+export { PhotoViewerScreen } from "./ui/PhotoViewerScreen";

@@ -1,0 +1,2 @@
+export { EditMealScreen } from "./ui/EditMealScreen";
+export { NewMealScreen } from "./ui/NewMealScreen";

@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+import { DeleteMealButton, type MealDraft } from "@/entities/meal";
+import {
+  Card,
+  DiscardDialog,
+  Notice,
+  Screen,
+  ScreenFooter,
+  ScreenHeader,
+  ScrollContent,
+  Section,
+  spacing,
+  useScaledViewport,
+} from "@/shared/ui";
+
+import { useEditorGuard } from "../model/useEditorGuard";
+import { useMealForm } from "../model/useMealForm";
+import { DateTimeField } from "./DateTimeField";
+import { DraftItems } from "./DraftItems";
+import { DraftSummary } from "./DraftSummary";
+import { MealTypeField } from "./MealTypeField";
+import { NoteField } from "./NoteField";
+import { PhotoField } from "./PhotoField";
+import { RecentFoods } from "./RecentFoods";
+import { SaveMealButton } from "./SaveMealButton";
+
+/** Scaled window heights below which the footer would crowd out the form. */
+const MIN_HEIGHT_FOR_PINNED_SCALE = 700;
+const MIN_HEIGHT_FOR_PINNED_SUMMARY = 540;
+
+interface MealEditorProps {
+  initialDraft: MealDraft;
+  mode: "new" | "edit";
+  /** Given only when `initialDraft` is a restored snapshot. */
+  onStartOver?: () => void;
+}
+
+export function MealEditor({ initialDraft, mode, onStartOver }: MealEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useMealForm(initialDraft, mode);
+  const guard = useEditorGuard(form, initialDraft, onStartOver !== undefined);
+
+  const { height } = useScaledViewport();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const isSummaryPinned = height >= MIN_HEIGHT_FOR_PINNED_SUMMARY;
+
+  return (
+    <Screen>
+      <ScreenHeader exit="close" title={t(`editor.${mode}Title`)} />
+      <ScrollContent>
+        {onStartOver && (
+          <Notice message={t("editor.restored")} action={{ label: t("editor.startOver"), onPress: onStartOver }} />
+        )}
+        <View style={styles.occasion}>
+          <MealTypeField form={form} />
+          <DateTimeField form={form} savedEatenAt={mode === "edit" ? initialDraft.eatenAt : undefined} />
+        </View>
+        <DraftItems />
+        {!isSummaryPinned && (
+          <Card>
+            <DraftSummary hasScale />
+          </Card>
+        )}
+        <RecentFoods />
+        <Section icon="camera-outline" title={t("editor.photoAndNote")}>
+          <PhotoField />
+          <NoteField form={form} />
+        </Section>
+        {mode === "edit" && <DeleteMealButton mealId={initialDraft.mealId} closeScreen={guard.commitAndClose} />}
+      </ScrollContent>
+      <ScreenFooter>
+        {isSummaryPinned && !isKeyboardVisible && <DraftSummary hasScale={height >= MIN_HEIGHT_FOR_PINNED_SCALE} />}
+        <SaveMealButton form={form} closeScreen={guard.commitAndClose} />
+      </ScreenFooter>
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  occasion: { gap: spacing.sm },
+});

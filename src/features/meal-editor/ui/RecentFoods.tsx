@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { useFoodCatalog } from "@/entities/food";
+import { getFoodKey, useDraft, useItemText, usePutItem, useRecentItems } from "@/entities/meal";
+import { Chip, Section, spacing, useScaledViewport } from "@/shared/ui";
+
+const MAX_CHIP_COUNT = 15;
+const MAX_CHIP_WIDTH = 280;
+
+export function RecentFoods(): ReactNode {
+  const { t } = useTranslation();
+  const { fontScale } = useScaledViewport();
+  const { formatItemName, formatServing } = useItemText();
+  const putItem = usePutItem();
+  const recentItems = useRecentItems(useFoodCatalog(), MAX_CHIP_COUNT);
+  const addedFoodKeys = useDraft(draft => draft.items).map(getFoodKey);
+
+  if (recentItems.length === 0) return null;
+
+  return (
+    <Section icon="refresh" title={t("search.recent")}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
+      >
+        {recentItems.map(item => {
+          const isAdded = addedFoodKeys.includes(getFoodKey(item));
+          return (
+            <Chip
+              key={getFoodKey(item)}
+              icon={isAdded ? "checkmark" : "add"}
+              label={formatItemName(item)}
+              detail={formatServing(item)}
+              aria-label={`${t("search.addFood", { name: formatItemName(item) })}, ${formatServing(item)}`}
+              isSelected={isAdded}
+              disabled={isAdded}
+              style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}
+              onPress={() => putItem(item)}
+            />
+          );
+        })}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,1 @@
+export { PhotoCameraScreen } from "./ui/PhotoCameraScreen";

@@ -1,0 +1,1 @@
+export { ServingPickerSheet } from "./ui/ServingPickerSheet";

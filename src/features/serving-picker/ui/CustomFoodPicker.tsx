@@ -1,0 +1,33 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { CustomFood } from "@/entities/food";
+import { createCustomItem, DEFAULT_GI, type MealItem } from "@/entities/meal";
+import { formatQuantity, SINGLE_QUANTITY } from "@/shared/lib/serving";
+
+import { parseServingCount } from "../model/servingInput";
+import { PickerLayout } from "./PickerLayout";
+import { QuantityField } from "./QuantityField";
+
+export function CustomFoodPicker({ food, changedItem }: { food: CustomFood; changedItem?: MealItem }): ReactNode {
+  const { t } = useTranslation();
+  const [quantityText, setQuantityText] = useState(formatQuantity(changedItem?.portion?.quantity ?? SINGLE_QUANTITY));
+  const { value: quantity, error } = parseServingCount(quantityText);
+
+  return (
+    <PickerLayout
+      title={food.name}
+      giText={t(food.gi === null ? "gi.typical" : "gi.own", { gi: food.gi ?? DEFAULT_GI })}
+      sourceText={t("serving.customSource")}
+      item={quantity && createCustomItem(food, quantity)}
+      changedItem={changedItem}
+    >
+      <QuantityField
+        label={t("serving.servingCount")}
+        text={quantityText}
+        error={error}
+        onChangeText={setQuantityText}
+      />
+    </PickerLayout>
+  );
+}
