@@ -9,6 +9,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+    testEnvironment: "<rootDir>/test/environment.js",
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
       pattern.replace("(?!(", `(?!(${UNTRANSPILED_PACKAGES.join("|")}|`),
