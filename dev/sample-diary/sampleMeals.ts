@@ -8,7 +8,7 @@ export interface SampleMeal {
 }
 
 const FOOD = {
-  almonds: "fndds-42100100",
+  almonds: "fndds-42101130",
   apple: "fndds-63101000",
   avocado: "fndds-63105010",
   banana: "fndds-63107010",
