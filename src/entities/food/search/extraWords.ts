@@ -51,11 +51,12 @@ function isCompoundPart(text: string): boolean {
   return text.length > 1;
 }
 
+/** A short ending must be a whole key, because unrelated words end alike: the 로스 of 알룰로스 and 추로스. */
 function getEndingMinimumTier(ending: string): MatchTier {
   const isMidSyllable = isConsonantsOnly(ending.slice(-1));
   return isMidSyllable || convertToKeystrokes(ending).length >= MIN_ENDING_PREFIX_LENGTH
     ? "keystrokePrefix"
-    : "headWord";
+    : "sameWords";
 }
 
 /** Returns groups of subqueries, best first: `compound` as two words, then ever shorter endings, then beginnings. */

@@ -3,6 +3,7 @@ import { matchWithoutExtraWords } from "./extraWords";
 import { hasHangul } from "./hangul";
 import { type Match, type MatchTier, matchWithSynonyms } from "./matching";
 import { splitWords } from "./normalize";
+import { filterByQualifiers } from "./qualifiers";
 import { isTierAtLeast, type RankingOptions, rankMatches } from "./ranking";
 import type { SearchableFood } from "./searchKeys";
 import { matchCheonjiinState, matchWithTypo } from "./typos";
@@ -40,5 +41,7 @@ export function searchFoods<T extends SearchableFood>(
 ): T[] {
   const words = splitWords(query.trim().slice(0, MAX_QUERY_LENGTH));
   const language = words.some(hasHangul) ? "ko" : options.language;
-  return rankMatches(findMatches(foods, words), { ...options, language });
+  // Filtering first keeps every fallback from answering "keto bread" with ordinary bread.
+  const qualifiedFoods = filterByQualifiers(foods, words);
+  return rankMatches(findMatches(qualifiedFoods, words), { ...options, language });
 }

@@ -1,4 +1,5 @@
 import { hasHangul } from "./hangul";
+import { CARB_QUALIFIERS } from "./qualifiers";
 
 /**
  * Words that are interchangeable inside any name, such as 계란 and 달걀 in 계란말이 and 달걀찜.
@@ -20,7 +21,6 @@ const SYNONYM_GROUPS = [
   ["roasted", "roast"],
   ["shrimp", "prawn"],
   ["stir fried", "stir fry"],
-  ["sugar free", "sugarless", "diet"],
   ["vegetable", "veggie"],
   ["whole wheat", "wholemeal"],
   ["yogurt", "yoghurt"],
@@ -42,6 +42,9 @@ const SYNONYM_GROUPS = [
   ["바비큐", "바베큐"],
   ["라테", "라떼"],
   ["주꾸미", "쭈꾸미"],
+  ["모둠", "모듬"],
+  ["메밀", "모밀"],
+  ...CARB_QUALIFIERS.flatMap(({ english, korean }) => [english, korean]),
 ];
 
 /** An English synonym is a whole word, singular or plural; a Korean one may be part of a compound. */

@@ -55,6 +55,11 @@ function listSpellings(typed: string): string[] {
   return [...spellings].filter(spelling => spelling === typed || spelling.length >= MIN_DISTINCTIVE_LENGTH);
 }
 
+/** The tiers below `prefix` ignore spaces, so that 소금땅, a correction of 소금빵, would match 소금 땅콩. */
+function isWordAligned({ food, tier }: Match<SearchableFood>, correction: string): boolean {
+  return isTierAtLeast(tier, "prefix") || convertToKeystrokes(food.searchKeys.words).includes(` ${correction}`);
+}
+
 function matchCorrectedWord<T extends SearchableFood>(foods: readonly T[], words: string[], word: string): Match<T>[] {
   const otherWords = removeStopWords(words).filter(other => other !== word);
   const candidates = otherWords.length > 0 ? filterCandidates(foods, buildQuery(otherWords)) : foods;
@@ -68,7 +73,7 @@ function matchCorrectedWord<T extends SearchableFood>(foods: readonly T[], words
     const minimumTier: MatchTier = allowsPrefix ? "wordPrefixes" : "headWord";
     const correctedWords = words.map(other => (other === word ? convertToSyllables(correction) : other));
     const matches = matchFoods(candidates, correctedWords, keepsFirstLetter ? 1 : FIRST_LETTER_REWRITE_COUNT);
-    return matches.filter(({ tier }) => isTierAtLeast(tier, minimumTier));
+    return matches.filter(match => isTierAtLeast(match.tier, minimumTier) && isWordAligned(match, correction));
   });
 }
 

@@ -196,6 +196,17 @@ describe("searchFoods without a match", () => {
     expect(searchIds(FOODS, "7up")).not.toContain("Upside-down cake");
   });
 
+  it.each([
+    ["소금빵", "소금 땅콩"],
+    ["halva", "Half and half"],
+  ])("does not correct %j to a prefix that spans two words of %j", (query, name) => {
+    expect(searchIds([buildFood(name)], query)).toEqual([]);
+  });
+
+  it("does not match a compound that shares only a short ending", () => {
+    expect(searchIds([buildFood("추로스")], "알룰로스")).toEqual([]);
+  });
+
   it("accepts any sequence of jamo and syllables", () => {
     const unit = fc.constantFrom(..."ㄱㄸㄹㅂㅉㄳㅏㅗㅜㅣㅘㆍ부대찌과귀닭쾯 ");
     const property = fc.property(fc.string({ unit, maxLength: 6 }), query => {
