@@ -1,3 +1,4 @@
+import { Big } from "big.js";
 import { z } from "zod";
 
 import { countCharacters } from "@/shared/lib/countCharacters";
@@ -36,6 +37,11 @@ export const nutritionSchema = z.object({
 export type NutritionInput = z.input<typeof nutritionSchema>;
 export type NutritionValues = z.output<typeof nutritionSchema>;
 
+/** `String` would write a very small `amount` with an exponent, which `parseDecimal` rejects. */
+function formatAmountInput(amount: number | null = null): string {
+  return amount === null ? "" : Big(amount).toFixed();
+}
+
 export function formatNutritionInput({ name = "", carbsG, kcal, gi }: Partial<NutritionValues>): NutritionInput {
-  return { name, carbsG: String(carbsG ?? ""), kcal: String(kcal ?? ""), gi: String(gi ?? "") };
+  return { name, carbsG: formatAmountInput(carbsG), kcal: formatAmountInput(kcal), gi: formatAmountInput(gi) };
 }

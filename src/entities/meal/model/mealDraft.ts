@@ -1,6 +1,6 @@
 import { createTimestamp, getTimestampDay } from "@/shared/lib/dates";
 
-import type { Meal, MealDraft } from "./meal";
+import { type Meal, type MealDraft, mealSchema } from "./meal";
 import { countExcessNoteCharacters, isInFuture, MAX_ITEM_COUNT, MAX_NOTE_LENGTH, resolveMealType } from "./mealRules";
 import { calculateMealTotals } from "./totals";
 
@@ -29,7 +29,8 @@ export function buildMeal(draft: MealDraft, savedMeal?: Meal): Meal {
   }
 
   const updatedAt = new Date().toISOString();
-  return {
+  // A record that fails the schema would be saved, but never read back.
+  return mealSchema.parse({
     id: mealId,
     localDay: getTimestampDay(eatenAt),
     eatenAt,
@@ -40,5 +41,5 @@ export function buildMeal(draft: MealDraft, savedMeal?: Meal): Meal {
     createdAt: savedMeal?.createdAt ?? updatedAt,
     updatedAt,
     items,
-  };
+  });
 }

@@ -1,3 +1,3 @@
 export { roundToTenth, sumToTenth } from "./decimal";
 export { formatAmount, formatLoad } from "./formatNumber";
-export { type NumberError, parseDecimal, type ParseResult } from "./parseDecimal";
+export { convertToHalfWidth, type NumberError, parseDecimal, type ParseResult } from "./parseDecimal";

@@ -11,9 +11,14 @@ const GROUPED_DECIMAL = /^\d{1,3}(,\d{3}){1,4}\.\d*$/;
 /** The digit limit keeps every result finite. */
 const PLAIN_DECIMAL = /^\d{0,15}(?:[.,]\d*)?$/;
 
+/** Converts full-width characters to ASCII. NFKC on the whole of `text` would also turn "10²" into "102". */
+export function convertToHalfWidth(text: string): string {
+  return text.replace(/[！-～]/g, character => character.normalize("NFKC"));
+}
+
 /** Parses a non-negative number as people type it: with a point or a comma, outer spaces or full-width digits. */
 export function parseDecimal(input: string): ParseResult<number> {
-  const text = input.normalize("NFKC").trim();
+  const text = convertToHalfWidth(input).trim();
   if (NO_DIGITS.test(text)) return { error: "numberRequired" };
   if (AMBIGUOUS_COMMA.test(text)) return { error: "ambiguousComma" };
   if (GROUPED_DECIMAL.test(text)) return { value: Number(text.replaceAll(",", "")) };

@@ -1,6 +1,6 @@
 import { Big } from "big.js";
 
-import { parseDecimal, type ParseResult, roundToTenth } from "../numbers";
+import { convertToHalfWidth, parseDecimal, type ParseResult, roundToTenth } from "../numbers";
 
 /** A number of portions. It is a fraction because ⅓ has no exact decimal form. */
 export interface Quantity {
@@ -31,10 +31,9 @@ export function multiplyByQuantity(value: number, quantity: Quantity): number {
 
 /** Parses a decimal ("1.5") or a fraction ("1/2", "1 1/2", "1½"). */
 export function parseQuantity(input: string): ParseResult<Quantity> {
-  // Without the space, NFKC would turn "1½" into "11⁄2".
-  const text = input
-    .replace(/[¼-¾⅐-⅞]/, " $&")
-    .normalize("NFKC")
+  // Without the spaces, "1½" would become "11⁄2", and "½5" would become "1⁄25".
+  const text = convertToHalfWidth(input)
+    .replace(/[¼-¾⅐-⅞]/, glyph => ` ${glyph.normalize("NFKC")} `)
     .trim();
   const [, whole = "0", numerator, denominator] = MIXED_FRACTION.exec(text) ?? [];
   if (denominator) {
