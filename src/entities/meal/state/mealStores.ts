@@ -27,12 +27,9 @@ export function createMealStores(
     draftStore: createDraftStore(records, photoTracker, services),
     deleteOrphanedPhotos() {
       runBestEffort(() => services.photoStorage.deleteAllTemporaryFiles());
-      const snapshot = readDraftSnapshot(records);
-      // An unreadable snapshot may refer to any tracked file.
-      if (snapshot.status === "unreadable") return;
-      for (const photoUri of photoTracker.listTrackedPhotos()) {
-        if (photoUri !== snapshot.value?.photoUri) photoTracker.releasePhoto(photoUri);
-      }
+      // Records of a newer schema, or an unreadable snapshot, may refer to any tracked file.
+      if (records.isReadOnly() || readDraftSnapshot(records).status === "unreadable") return;
+      for (const photoUri of photoTracker.listTrackedPhotos()) photoTracker.releasePhoto(photoUri);
     },
   };
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { LocalDay } from "@/shared/lib/dates";
 import { type RecordStore, runBestEffort } from "@/shared/lib/storage";
 
-import { getMealKey, MEAL_KEY_PREFIX } from "./mealRecords";
+import { getMealKey, MEAL_KEY_PREFIX, readMealRecord } from "./mealRecords";
 
 const DAY_KEY_PREFIX = "day:";
 
@@ -14,6 +14,8 @@ interface DayIndex {
   /** Newest first. */
   listDays: () => LocalDay[];
   readMealIds: (localDay: LocalDay) => string[];
+  /** Rewrites the entry from the meal records, keeping the unreadable ones of `listedIds`. Visits every record. */
+  rebuildMealIds: (localDay: LocalDay, listedIds: string[]) => string[];
   addMealId: (localDay: LocalDay, mealId: string) => void;
   removeMealId: (localDay: LocalDay, mealId: string) => void;
 }
@@ -24,22 +26,27 @@ export function createDayIndex(records: RecordStore): DayIndex {
     else records.remove(DAY_KEY_PREFIX + localDay);
   }
 
-  function rebuildMealIds(localDay: LocalDay): string[] {
+  function rebuildMealIds(localDay: LocalDay, listedIds: string[]): string[] {
     // Searching the text is far faster than parsing every meal, and also finds truncated records.
     const dayField = `"localDay":"${localDay}"`;
-    const mealIds = records.listIds(MEAL_KEY_PREFIX).filter(id => records.readText(getMealKey(id))?.includes(dayField));
+    const foundIds = records
+      .listIds(MEAL_KEY_PREFIX)
+      .filter(id => records.readText(getMealKey(id))?.includes(dayField));
+    const unreadableIds = listedIds.filter(id => readMealRecord(records, id).status === "unreadable");
+    const mealIds = [...new Set([...foundIds, ...unreadableIds])];
     runBestEffort(() => writeMealIds(localDay, mealIds));
     return mealIds;
   }
 
   function readMealIds(localDay: LocalDay): string[] {
     const { status, value } = records.read(DAY_KEY_PREFIX + localDay, mealIdsSchema);
-    return status === "unreadable" ? rebuildMealIds(localDay) : (value ?? []);
+    return status === "unreadable" ? rebuildMealIds(localDay, []) : (value ?? []);
   }
 
   return {
     listDays: () => records.listIds(DAY_KEY_PREFIX).sort().reverse(),
     readMealIds,
+    rebuildMealIds,
     addMealId(localDay, mealId) {
       const mealIds = readMealIds(localDay);
       if (!mealIds.includes(mealId)) writeMealIds(localDay, [...mealIds, mealId]);

@@ -17,6 +17,11 @@ export function removeDraftSnapshot(records: RecordStore): void {
   runBestEffort(() => records.remove(SNAPSHOT_KEY));
 }
 
+/** Removes a snapshot left over from saving `mealId`, which would be restored once that meal is deleted. May throw. */
+export function removeStaleSnapshot(records: RecordStore, mealId: string): void {
+  if (records.read(SNAPSHOT_KEY, mealDraftSchema).value?.mealId === mealId) records.remove(SNAPSHOT_KEY);
+}
+
 /** Stores `draft`, or removes the snapshot when `draft` holds nothing worth restoring. */
 export function writeDraftSnapshot(records: RecordStore, draft: MealDraft): void {
   const isBlank = draft.items.length === 0 && draft.photoUri === null && draft.note.trim() === "";

@@ -1,10 +1,11 @@
 import { listDaysOfWeek, type LocalDay } from "@/shared/lib/dates";
-import { type RecordStore, runBestEffort } from "@/shared/lib/storage";
+import { type RecordResult, type RecordStore, runBestEffort } from "@/shared/lib/storage";
 
 import type { ItemValues, Meal, MealDraft } from "../model/meal";
 import { buildMeal } from "../model/mealDraft";
 import { calculateDayTotals, type DiaryDay } from "../model/totals";
 import { createDayIndex } from "./dayIndex";
+import { removeStaleSnapshot } from "./draftSnapshot";
 import { getMealKey, readMealRecord } from "./mealRecords";
 import type { PhotoTracker } from "./photoTracker";
 import { addRecentItems, readRecentItems } from "./recentItems";
@@ -37,8 +38,16 @@ export function createMealRepository(records: RecordStore, photoTracker: PhotoTr
     return readMealRecord(records, mealId).value;
   }
 
+  function readDayRecords(localDay: LocalDay): RecordResult<Meal>[] {
+    const mealIds = dayIndex.readMealIds(localDay);
+    const results = mealIds.map(mealId => readMealRecord(records, mealId));
+    if (results.every(({ status }) => status !== "missing")) return results;
+    // An id without a record was either left by a crash or is corrupt, in which case it hides a meal.
+    return dayIndex.rebuildMealIds(localDay, mealIds).map(mealId => readMealRecord(records, mealId));
+  }
+
   function readDay(localDay: LocalDay): DiaryDay {
-    const results = dayIndex.readMealIds(localDay).map(mealId => readMealRecord(records, mealId));
+    const results = readDayRecords(localDay);
     const meals = results
       .flatMap(({ value }) => (value?.localDay === localDay ? [value] : []))
       .sort(compareNewestFirst);
@@ -69,6 +78,7 @@ export function createMealRepository(records: RecordStore, photoTracker: PhotoTr
     if (!meal) return;
 
     if (meal.photoUri) photoTracker.trackPhoto(meal.photoUri);
+    removeStaleSnapshot(records, mealId);
     records.remove(getMealKey(mealId));
 
     runBestEffort(() => dayIndex.removeMealId(meal.localDay, mealId));

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { type RecordStore, runBestEffort } from "@/shared/lib/storage";
 import { PHOTO_DIRECTORY, type PhotoStorage } from "@/shared/services/types";
 
+import { readDraftSnapshot } from "./draftSnapshot";
 import { readMealRecord } from "./mealRecords";
 
 const TRACKED_PHOTOS_KEY = "trackedPhotos";
@@ -16,7 +17,7 @@ const photoUrisSchema = z.array(z.string());
 export interface PhotoTracker {
   /** Throws when the list cannot be written. */
   trackPhoto: (photoUri: string) => void;
-  /** Deletes the file unless its meal uses it. Never throws: after a failure the file stays tracked. */
+  /** Deletes the file unless its meal or the draft snapshot uses it. Never throws: after a failure it stays tracked. */
   releasePhoto: (photoUri: string) => void;
   listTrackedPhotos: () => string[];
 }
@@ -49,6 +50,8 @@ export function createPhotoTracker(records: RecordStore, photoStorage: PhotoStor
     trackPhoto: photoUri => records.write(TRACKED_PHOTOS_KEY, [...listOtherPhotos(photoUri), photoUri]),
     releasePhoto: photoUri =>
       runBestEffort(() => {
+        // The snapshot's file stays tracked, because no meal owns it yet.
+        if (readDraftSnapshot(records).value?.photoUri === photoUri) return;
         if (!isPhotoInUse(photoUri)) photoStorage.deletePhoto(photoUri);
         records.write(TRACKED_PHOTOS_KEY, listOtherPhotos(photoUri));
       }),

@@ -10,6 +10,8 @@ export type RecordResult<Value> =
 
 /** JSON records over key-value storage. Every call is synchronous, and a failed write throws. */
 export interface RecordStore {
+  /** True for data with a newer schema version, on which `write` and `remove` throw. */
+  isReadOnly: () => boolean;
   read: <Value>(key: string, schema: ZodType<Value>) => RecordResult<Value>;
   readText: (key: string) => string | undefined;
   write: (key: string, value: unknown) => void;
@@ -24,7 +26,14 @@ export function hasNewerSchema(storage: KeyValueStorage): boolean {
 }
 
 export function createRecordStore(storage: KeyValueStorage): RecordStore {
+  function assertWritable(key: string): void {
+    if (hasNewerSchema(storage)) {
+      throw new Error(`key ${key} is read-only: the stored ${SCHEMA_VERSION_KEY} is greater than ${SCHEMA_VERSION}`);
+    }
+  }
+
   return {
+    isReadOnly: () => hasNewerSchema(storage),
     read(key, schema) {
       const text = storage.getString(key);
       if (text === undefined) return { status: "missing" };
@@ -36,10 +45,14 @@ export function createRecordStore(storage: KeyValueStorage): RecordStore {
     },
     readText: key => storage.getString(key),
     write(key, value) {
+      assertWritable(key);
       if (storage.getString(SCHEMA_VERSION_KEY) === undefined) storage.set(SCHEMA_VERSION_KEY, String(SCHEMA_VERSION));
       storage.set(key, JSON.stringify(value));
     },
-    remove: key => storage.remove(key),
+    remove(key) {
+      assertWritable(key);
+      storage.remove(key);
+    },
     listIds: prefix =>
       storage
         .getAllKeys()
