@@ -7,10 +7,9 @@ import { createMmkvStorage } from "@/shared/services/device/mmkvStorage";
 
 import { placeholderAdBanner } from "./adBanners";
 import { createBrowserStandIns } from "./browser/createBrowserStandIns";
-import { writeSampleDiary } from "./sample-diary/writeSampleDiary";
+import { emulateFontScale } from "./browser/emulateFontScale";
+import { isDiaryName, seedDiary } from "./sample-diary/seedDiary";
 import { SCENARIOS } from "./scenarios";
-
-const DEMO = "demo";
 
 /** Reads the comma-separated names in `?scenario=` in a browser, or else in EXPO_PUBLIC_SCENARIO. */
 function listScenarioNames(): string[] {
@@ -20,16 +19,20 @@ function listScenarioNames(): string[] {
 
 export async function createDevServices(): Promise<Services> {
   const scenarioNames = listScenarioNames();
-  const isDemo = scenarioNames.includes(DEMO);
+  const diaryName = scenarioNames.find(isDiaryName);
+  if (Platform.OS === "web" && scenarioNames.includes("large-text")) emulateFontScale(2);
 
   const services: Services = {
     ...createDeviceServices(),
     adBanner: placeholderAdBanner,
-    // The sample diary has its own storage, so it never touches a real one.
-    ...(isDemo && { keyValueStorage: createMmkvStorage(DEMO), photoStorage: createDevicePhotoStorage(DEMO) }),
-    ...(Platform.OS === "web" && (await createBrowserStandIns(isDemo ? DEMO : "evenbowl"))),
+    // Each sample diary has its own storage, so it never touches a real one.
+    ...(diaryName && {
+      keyValueStorage: createMmkvStorage(diaryName),
+      photoStorage: createDevicePhotoStorage(diaryName),
+    }),
+    ...(Platform.OS === "web" && (await createBrowserStandIns(diaryName ?? "evenbowl"))),
   };
-  if (isDemo) await writeSampleDiary(services);
+  if (diaryName) await seedDiary(services, diaryName);
 
   return scenarioNames.reduce((current, name) => ({ ...current, ...SCENARIOS[name]?.(current) }), services);
 }

@@ -1,16 +1,15 @@
 import { parseISO } from "date-fns/parseISO";
 import { Asset } from "expo-asset";
-import { getLocales } from "expo-localization";
 
 import { createStores, type Stores } from "@/app/stores";
 import { createDatabaseItem, createNewDraft, type MealDraft } from "@/entities/meal";
 import { createTimestamp, getLocalDay, shiftDay } from "@/shared/lib/dates";
+import type { Language } from "@/shared/lib/i18n";
 import type { Services } from "@/shared/services";
 import { encodePhoto } from "@/shared/services/device/encodePhoto";
 
 import { SAMPLE_DAYS, SAMPLE_SNACKS, type SampleMeal } from "./sampleMeals";
 
-const DAY_COUNT = 26;
 const PHOTO_DAY_COUNT = 4;
 
 async function saveSampleMeal(
@@ -42,14 +41,11 @@ async function saveSampleMeal(
   closeDraft();
 }
 
-/** Fills an empty diary with a few weeks of meals, through the app's own save path. */
-export async function writeSampleDiary(services: Services): Promise<void> {
+/** Writes sample meals, through the app's own save path, on each day that is one of `dayOffsets` before today. */
+export async function writeSampleDiary(services: Services, language: Language, dayOffsets: number[]): Promise<void> {
   const stores = createStores(services);
-  if (stores.diaryStore.getState().listDays().length > 0) return;
-
-  const language = getLocales()[0].languageCode === "ko" ? "ko" : "en";
   const now = new Date();
-  for (let daysBack = DAY_COUNT - 1; daysBack >= 0; daysBack -= 1) {
+  for (const daysBack of dayOffsets) {
     for (const sample of SAMPLE_DAYS[daysBack % SAMPLE_DAYS.length] ?? []) {
       const eatenAt = parseISO(`${shiftDay(getLocalDay(now), -daysBack)}T${sample.time}`);
       if (eatenAt > now) continue;
@@ -62,5 +58,4 @@ export async function writeSampleDiary(services: Services): Promise<void> {
       await saveSampleMeal(stores, draft, daysBack < PHOTO_DAY_COUNT ? sample : { ...sample, photo: undefined });
     }
   }
-  stores.preferenceStore.getState().acceptDisclaimer();
 }
