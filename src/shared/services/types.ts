@@ -4,6 +4,7 @@ export interface KeyValueStorage {
   getString: (key: string) => string | undefined;
   /** Throws when the write fails. */
   set: (key: string, value: string) => void;
+  /** Throws when the write fails. Does nothing when `key` is missing. */
   remove: (key: string) => void;
   getAllKeys: () => string[];
   /** Removes every key and leaves no readable remains on disk. */

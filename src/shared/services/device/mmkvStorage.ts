@@ -12,7 +12,10 @@ export function createMmkvStorage(id: string): KeyValueStorage {
   return {
     getString: key => mmkv.getString(key),
     set: (key, value) => mmkv.set(key, value),
-    remove: key => mmkv.remove(key),
+    remove(key) {
+      // Unlike `set`, `remove` does not throw: it returns false for a failed write, as for a missing key.
+      if (!mmkv.remove(key) && mmkv.contains(key)) throw new Error(`Failed to remove key "${key}"`);
+    },
     getAllKeys: () => mmkv.getAllKeys(),
     erase() {
       // `clearAll` leaves the old text of the file's first page on disk, so padding overwrites it.
