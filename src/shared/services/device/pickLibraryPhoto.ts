@@ -2,8 +2,14 @@ import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync, PermissionSta
 
 import type { LibraryResult } from "../types";
 
+let isPickerOpen = false;
+
 /** The system picker hands over one photo without access to the whole library, so nothing is requested up front. */
 export async function pickLibraryPhoto(): Promise<LibraryResult> {
+  // On iOS a second launch, as from a double tap, releases the first picker's delegate and leaves it unresponsive.
+  if (isPickerOpen) return { status: "cancelled" };
+
+  isPickerOpen = true;
   try {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: ["images"] });
     return assets?.[0] ? { status: "picked", uri: assets[0].uri } : { status: "cancelled" };
@@ -11,5 +17,7 @@ export async function pickLibraryPhoto(): Promise<LibraryResult> {
     const { status } = await getMediaLibraryPermissionsAsync();
     if (status === PermissionStatus.DENIED) return { status: "denied" };
     throw error;
+  } finally {
+    isPickerOpen = false;
   }
 }
