@@ -1,7 +1,8 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Modal, ScrollView, View } from "react-native";
+import { Keyboard, Modal, Platform, ScrollView, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { FullWindowOverlay } from "react-native-screens";
 
 import { AppText } from "../content/AppText";
 import { Button } from "../controls/Button";
@@ -18,7 +19,20 @@ type DialogProps = PropsWithChildren<{
   onCancel: () => void;
 }>;
 
-/** Open while mounted. Render it inside the screen that asks, so that iOS presents it above that screen's sheet. */
+/**
+ * On iOS a `Modal` is a view controller, and UIKit ignores a presentation or dismissal while another is in progress.
+ * A dialog opens during a cancelled swipe and closes together with its sheet, so there it is a plain view instead.
+ */
+function DialogWindow({ onRequestClose, children }: PropsWithChildren<{ onRequestClose: () => void }>): ReactNode {
+  if (Platform.OS === "ios") return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onRequestClose}>
+      {children}
+    </Modal>
+  );
+}
+
+/** Open while mounted. */
 export function Dialog({
   title,
   message,
@@ -35,8 +49,7 @@ export function Dialog({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    // No native animation: iOS drops a navigation that starts while a modal is animating out.
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="none" onRequestClose={onCancel}>
+    <DialogWindow onRequestClose={onCancel}>
       <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.scrim}>
         <View role="alertdialog" style={styles.panel} onAccessibilityEscape={onCancel}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -46,7 +59,7 @@ export function Dialog({
             {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
             {children}
           </ScrollView>
-          <Row>
+          <Row style={styles.actions}>
             <Button variant="secondary" label={cancelLabel ?? t("common.cancel")} style={FILL_ROW} onPress={onCancel} />
             <Button
               variant={isDestructive ? "destructive" : "primary"}
@@ -57,7 +70,7 @@ export function Dialog({
           </Row>
         </View>
       </Animated.View>
-    </Modal>
+    </DialogWindow>
   );
 }
 
@@ -74,10 +87,11 @@ const useStyleSheet = defineStyleSheet(colors => ({
     maxWidth: 400,
     maxHeight: "85%",
     gap: spacing.xl,
-    padding: spacing.lg,
     paddingTop: spacing.xl,
+    paddingBottom: spacing.lg,
     borderRadius: radius.xl,
     backgroundColor: colors.sheet,
   },
-  content: { gap: spacing.sm },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  actions: { paddingHorizontal: spacing.lg },
 }));
