@@ -1,11 +1,12 @@
 import NativeDateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { endOfToday } from "date-fns/endOfToday";
+import { useCalendars } from "expo-localization";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { useLanguage } from "../../lib/i18n";
-import { Dialog } from "../../ui";
+import { Dialog, spacing } from "../../ui";
 import type { DateTimePickerProps } from "../types";
 
 /** The time has no limit, so that it can be set before the day; the form reports a time in the future. */
@@ -25,7 +26,13 @@ function AndroidPicker({ mode, initialDate, onConfirm, onCancel }: DateTimePicke
     }),
   );
 
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    return () => {
+      // `dismiss` rejects when the activity, and with it the dialog, is already destroyed.
+      DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+    };
+  }, [mode]);
 
   return null;
 }
@@ -33,7 +40,11 @@ function AndroidPicker({ mode, initialDate, onConfirm, onCancel }: DateTimePicke
 function IosPicker({ mode, initialDate, onConfirm, onCancel }: DateTimePickerProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const [{ uses24hourClock }] = useCalendars();
   const [date, setDate] = useState(initialDate);
+
+  // Both languages' locales have a 12-hour clock. The device's locale follows the 24-hour setting.
+  const locale = mode === "time" && uses24hourClock ? undefined : language;
 
   return (
     <Dialog
@@ -42,15 +53,17 @@ function IosPicker({ mode, initialDate, onConfirm, onCancel }: DateTimePickerPro
       onConfirm={() => onConfirm(date)}
       onCancel={onCancel}
     >
-      <NativeDateTimePicker
-        mode={mode}
-        display="spinner"
-        locale={language}
-        value={date}
-        maximumDate={getMaximumDate(mode)}
-        onValueChange={(_event, changedDate) => setDate(changedDate)}
-        style={styles.spinner}
-      />
+      <View style={styles.spinnerArea}>
+        <NativeDateTimePicker
+          mode={mode}
+          display="spinner"
+          locale={locale}
+          value={date}
+          maximumDate={getMaximumDate(mode)}
+          onValueChange={(_event, changedDate) => setDate(changedDate)}
+          style={styles.spinner}
+        />
+      </View>
     </Dialog>
   );
 }
@@ -58,5 +71,7 @@ function IosPicker({ mode, initialDate, onConfirm, onCancel }: DateTimePickerPro
 export const DeviceDateTimePicker = Platform.OS === "android" ? AndroidPicker : IosPicker;
 
 const styles = StyleSheet.create({
-  spinner: { alignSelf: "center" },
+  // The spinner sets its own width, which exceeds the dialog's content width on a small phone.
+  spinnerArea: { alignItems: "center", marginHorizontal: -spacing.lg },
+  spinner: { maxWidth: "100%" },
 });
