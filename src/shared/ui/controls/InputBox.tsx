@@ -1,10 +1,20 @@
 import { type ReactNode, type RefObject, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from "react-native";
+import {
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 
 import { AppText } from "../content/AppText";
 import { useReportFocusedInput } from "../layout/ScrollContent";
 import { defineStyleSheet, MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing, typeScale, useColors } from "../theme";
+
+/** The share of the window height at which a multiline input and its message still fit above the keyboard. */
+const MAX_MULTILINE_HEIGHT_RATIO = 1 / 6;
 
 export interface InputBoxProps extends TextInputProps {
   ref?: RefObject<TextInput | null>;
@@ -37,6 +47,8 @@ export function InputBox({
   const ownRef = useRef<TextInput>(null);
   const inputRef = ref ?? ownRef;
   const [isFocused, setIsFocused] = useState(false);
+  const maxHeight = useWindowDimensions().height * MAX_MULTILINE_HEIGHT_RATIO;
+  const toolbarLabel = t(props.enterKeyHint === "next" ? "common.next" : "common.done");
 
   return (
     <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid, boxStyle]}>
@@ -45,12 +57,13 @@ export function InputBox({
         ref={inputRef}
         aria-label={label}
         autoComplete="off"
-        // iOS number pads have no return key; this label puts one in a toolbar above them.
-        inputAccessoryViewButtonLabel={t(props.enterKeyHint === "next" ? "common.next" : "common.done")}
+        // iOS number pads have no return key; this label puts one in a toolbar above them. Other inputs must not
+        // have it: a native view recycled from a multiline input loses a label whose value has not changed.
+        inputAccessoryViewButtonLabel={props.inputMode === "decimal" ? toolbarLabel : undefined}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.accentFill}
-        style={[styles.input, props.multiline && styles.multiline, style]}
+        style={[styles.input, props.multiline && [styles.multiline, { maxHeight }], style]}
         onFocus={event => {
           setIsFocused(true);
           reportFocusedInput(inputRef.current);
@@ -95,6 +108,6 @@ const useStyleSheet = defineStyleSheet(colors => ({
     fontSize: typeScale.body.fontSize,
     color: colors.text,
   },
-  multiline: { minHeight: 88, maxHeight: 140, paddingVertical: spacing.md, textAlignVertical: "top" },
+  multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: "top" },
   unit: { flexShrink: 0 },
 }));

@@ -1,7 +1,8 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -23,6 +24,12 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
   const styles = useStyleSheet();
   const insets = useSafeAreaInsets();
   const closeScreen = useCloseScreen();
+
+  // Above the keyboard, a long title would leave no room for the focused input.
+  const titleLineCount = useKeyboardState(keyboard => keyboard.isVisible) ? 1 : 3;
+
+  // The screen below stays attached, so on Android its input would keep the focus.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const offset = useSharedValue(ENTER_DISTANCE);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -56,7 +63,7 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
           <View collapsable={false}>
             <View style={styles.handle} />
             <View style={styles.header}>
-              <AppText role="heading" size="title" weight="bold" numberOfLines={3} style={styles.title}>
+              <AppText role="heading" size="title" weight="bold" numberOfLines={titleLineCount} style={styles.title}>
                 {title}
               </AppText>
               <IconButton icon="close" color="secondaryText" label={t("common.close")} onPress={closeScreen} />

@@ -1,0 +1,42 @@
+import { render, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+
+import { LanguageProvider } from "../../../lib/i18n";
+import { TodayProvider } from "../../../lib/today";
+import { InputBox } from "../InputBox";
+
+function renderInput(props) {
+  render(
+    <TodayProvider>
+      <LanguageProvider preference="en">
+        <InputBox label="Value" {...props} />
+      </LanguageProvider>
+    </TodayProvider>,
+  );
+  return screen.getByLabelText("Value");
+}
+
+describe("InputBox", () => {
+  it.each([
+    { enterKeyHint: "next", expectedLabel: "Next" },
+    { enterKeyHint: undefined, expectedLabel: "Done" },
+  ])("labels the number pad's toolbar button $expectedLabel", ({ enterKeyHint, expectedLabel }) => {
+    const input = renderInput({ inputMode: "decimal", enterKeyHint });
+
+    expect(input).toHaveProp("inputAccessoryViewButtonLabel", expectedLabel);
+  });
+
+  it("gives a multiline input no toolbar label", () => {
+    const input = renderInput({ multiline: true });
+
+    expect(input.props.inputAccessoryViewButtonLabel).toBeUndefined();
+  });
+
+  it("limits a multiline input to a sixth of the window height", () => {
+    Dimensions.set({ window: { width: 320, height: 600, scale: 2, fontScale: 1 } });
+
+    const input = renderInput({ multiline: true });
+
+    expect(input).toHaveStyle({ maxHeight: 100 });
+  });
+});

@@ -1,0 +1,42 @@
+import { screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+import { LanguageProvider } from "../../../lib/i18n";
+import { TodayProvider } from "../../../lib/today";
+import { Sheet } from "../Sheet";
+
+function SheetRoute() {
+  return (
+    <TodayProvider>
+      <LanguageProvider preference="en">
+        <Sheet title="White rice" footer={null} />
+      </LanguageProvider>
+    </TodayProvider>
+  );
+}
+
+describe("Sheet", () => {
+  it("dismisses the keyboard of the screen below", () => {
+    const dismissSpy = jest.spyOn(Keyboard, "dismiss");
+
+    renderRouter({ index: SheetRoute });
+
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    { isVisible: false, expectedLineCount: 3 },
+    { isVisible: true, expectedLineCount: 1 },
+  ])(
+    "limits the title's line count to $expectedLineCount when keyboard.isVisible is $isVisible",
+    ({ isVisible, expectedLineCount }) => {
+      jest.mocked(useKeyboardState).mockImplementation(selector => selector({ isVisible }));
+
+      renderRouter({ index: SheetRoute });
+
+      expect(screen.getByText("White rice")).toHaveProp("numberOfLines", expectedLineCount);
+    },
+  );
+});
