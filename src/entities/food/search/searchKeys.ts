@@ -38,6 +38,11 @@ function removeQualifier(name: string): string {
   return name.replace(/\(.*?\)|,.*/g, "");
 }
 
+/** Whether a word of `keys` starts with `keystrokes`. Converts `keys.words`, so it suits matches, not a full scan. */
+export function hasWordPrefix(keys: SearchKeys, keystrokes: string): boolean {
+  return convertToKeystrokes(keys.words).includes(` ${keystrokes}`);
+}
+
 /** In each field, the keys of `names` come first and keep their order. */
 export function buildSearchKeys(names: string[], aliases: string[]): SearchKeys {
   const nameKeys = names.map(splitWords);

@@ -6,7 +6,7 @@ import { convertToKeystrokes, convertToSyllables, listCheonjiinSuccessors } from
 import { filterCandidates, type Match, matchFoods, type MatchTier } from "./matching";
 import { buildQuery } from "./query";
 import { isTierAtLeast } from "./ranking";
-import type { SearchableFood } from "./searchKeys";
+import { hasWordPrefix, type SearchableFood } from "./searchKeys";
 
 /** Four letters, or two syllables. Nearly every shorter word is one edit away from some food. */
 const CORRECTABLE_WORD = /^(?:[a-z]{4,}|[ㄱ-ㅣ]*(?:[가-힣][ㄱ-ㅣ]*){2,})$/;
@@ -57,7 +57,7 @@ function listSpellings(typed: string): string[] {
 
 /** The tiers below `prefix` ignore spaces, so that 소금땅, a correction of 소금빵, would match 소금 땅콩. */
 function isWordAligned({ food, tier }: Match<SearchableFood>, correction: string): boolean {
-  return isTierAtLeast(tier, "prefix") || convertToKeystrokes(food.searchKeys.words).includes(` ${correction}`);
+  return isTierAtLeast(tier, "prefix") || hasWordPrefix(food.searchKeys, correction);
 }
 
 function matchCorrectedWord<T extends SearchableFood>(foods: readonly T[], words: string[], word: string): Match<T>[] {

@@ -203,8 +203,15 @@ describe("searchFoods without a match", () => {
     expect(searchIds([buildFood(name)], query)).toEqual([]);
   });
 
-  it("does not match a compound that shares only a short ending", () => {
-    expect(searchIds([buildFood("추로스")], "알룰로스")).toEqual([]);
+  it.each([
+    ["알룰로스", "추로스"],
+    ["소금빵", "앙금빵"],
+  ])("does not match %j to %j, which only ends alike", (query, name) => {
+    expect(searchIds([buildFood(name)], query)).toEqual([]);
+  });
+
+  it.each(["감자빵", "가지밥"])("does not cut the starch from the end of %j", query => {
+    expect(searchIds(FOODS, query)).toEqual([]);
   });
 
   it("accepts any sequence of jamo and syllables", () => {
