@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { createStores } from "@/app/stores";
 import { buildSearchKeys } from "@/entities/food/search";
-import { createManualItem } from "@/entities/meal/model/itemValues";
+import { createDatabaseItem, createManualItem } from "@/entities/meal/model/itemValues";
 import { createPhotoUri } from "@/entities/meal/storage/photoTracker";
-import { createTimestamp } from "@/shared/lib/dates";
+import { createTimestamp, shiftDay } from "@/shared/lib/dates";
 
 import { TODAY } from "./clock";
 
@@ -28,6 +28,10 @@ export const RICE_FIXTURE = {
 
 export function buildItem(values = {}) {
   return createManualItem({ name: "Toast", carbsG: 20, kcal: 100, gi: 50, ...values });
+}
+
+export function buildRiceItem(grams = 150) {
+  return createDatabaseItem(RICE_FIXTURE, { grams });
 }
 
 /** `localTime` is in the clock's current time zone. */
@@ -56,6 +60,28 @@ export function seedMeal(services, { hasPhoto = false, ...draftOptions } = {}) {
     services.photoStorage.photoUris.add(draft.photoUri);
   }
   return createStores(services).diaryStore.getState().saveMeal(draft);
+}
+
+/** Stores one meal on each of the `dayCount` days that end today, and returns them newest first. */
+export function seedDailyMeals(services, dayCount) {
+  return Array.from({ length: dayCount }, (_, index) =>
+    seedMeal(services, { localTime: `${shiftDay(TODAY, -index)}T08:00` }),
+  );
+}
+
+/** Stores an unfinished meal, which the next Log meal restores. Takes the options of `buildDraft`. */
+export function seedDraft(services, draftOptions = {}) {
+  services.keyValueStorage.set("mealDraft", JSON.stringify(buildDraft(draftOptions)));
+}
+
+export function seedCustomFood(services, values = {}) {
+  const catalog = createStores(services).catalogStore.getState();
+  return catalog.saveCustomFood({ name: "Granola", carbsG: 30, kcal: 200, gi: 50, ...values });
+}
+
+/** Returns the stored text of every key. */
+export function readStoredRecords({ keyValueStorage }) {
+  return Object.fromEntries(keyValueStorage.getAllKeys().map(key => [key, keyValueStorage.getString(key)]));
 }
 
 /** Returns every readable meal in storage, newest first. */

@@ -8,6 +8,15 @@ jest.mock("react-native-worklets", () => jest.requireActual("react-native-workle
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
 jest.mock("expo-localization", () => ({ useLocales: jest.fn(), useCalendars: jest.fn() }));
 
+// A build embeds the app config, with the options of expo-router's plugin under `extra.router`.
+jest.mock("expo-constants", () => {
+  const constantsModule = jest.requireActual("expo-constants");
+  const appConfig = jest.requireActual("../app.config").default;
+  const [, routerOptions] = appConfig.plugins.find(plugin => plugin[0] === "expo-router");
+  const expoConfig = { ...appConfig, extra: { router: routerOptions } };
+  return { ...constantsModule, __esModule: true, default: { ...constantsModule.default, expoConfig } };
+});
+
 // expo-router's testing library installs this mock, which lacks `useReducedMotion`.
 jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
@@ -21,6 +30,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// React's development build captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
 
 failOnConsole();
 beforeEach(() => {
