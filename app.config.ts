@@ -42,7 +42,8 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/images/favicon.png" },
   plugins: [
     // Without `root`, expo-router would take src/app as the routes directory.
-    ["expo-router", { root: "./app" }],
+    // Its generated /_sitemap screen would be outside the disclaimer guard.
+    ["expo-router", { root: "./app", sitemap: false }],
     ["expo-localization", { supportedLocales: ["en", "ko"] }],
     [
       "expo-splash-screen",
