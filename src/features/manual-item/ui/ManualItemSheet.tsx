@@ -31,25 +31,25 @@ export function ManualItemSheet({ initialName, itemId }: ManualItemSheetProps): 
   const draftStore = useDraftStore();
   const putItem = usePutItem();
   const attemptWrite = useAttemptWrite();
+  const [changedItem] = useState(() => draftStore.getState().items.find(({ id }) => id === itemId));
 
-  function findInitialItem(): ItemValues | undefined {
-    if (itemId) return draftStore.getState().items.find(({ id }) => id === itemId);
+  function findRecentItem(): ItemValues | undefined {
     return diary.readRecentItems().find(({ sourceType, name }) => sourceType === "manual" && name === initialName);
   }
 
   const { form, values, loadValues, hasChanges } = useNutritionForm(() => {
-    const item = findInitialItem();
+    const item = changedItem ?? findRecentItem();
     return item
       ? { ...item, name: formatItemName(item), gi: item.giIsDefault ? null : item.gi }
       : { name: initialName };
   });
-  const guard = useDiscardGuard(hasChanges);
   const [savesCustomFood, setSavesCustomFood] = useState(false);
+  const guard = useDiscardGuard(hasChanges || savesCustomFood);
 
   function storeItem(validValues: NutritionValues): void {
     putItem(
       savesCustomFood ? createDefaultItem(catalog.saveCustomFood(validValues)) : createManualItem(validValues),
-      itemId,
+      changedItem?.id,
     );
     playSelectionHaptic();
   }
@@ -61,8 +61,10 @@ export function ManualItemSheet({ initialName, itemId }: ManualItemSheetProps): 
 
   return (
     <Sheet
-      title={t(itemId ? "manualItem.changeTitle" : "editor.addManually")}
-      footer={<Button label={t(itemId ? "common.update" : "common.add")} disabled={!values} onPress={handleSubmit} />}
+      title={t(changedItem ? "manualItem.changeTitle" : "editor.addManually")}
+      footer={
+        <Button label={t(changedItem ? "common.update" : "common.add")} disabled={!values} onPress={handleSubmit} />
+      }
     >
       <NutritionFields form={form} defaultGi={DEFAULT_GI} />
       <SwitchRow label={t("manualItem.saveAsCustom")} isOn={savesCustomFood} onChange={setSavesCustomFood} />

@@ -31,7 +31,9 @@ export function WeekCard({ initialDay, oldestDay, onPressDay }: WeekCardProps): 
   const { t } = useTranslation();
   const { formatMonthDay } = useDateFormats();
   const today = useToday();
-  const [weeksBack, setWeeksBack] = useState(countWeeksBack(initialDay ?? today, today));
+  const [selectedWeeksBack, setSelectedWeeksBack] = useState(countWeeksBack(initialDay ?? today, today));
+  // A link, or the deletion of the oldest meal, can select a week before `oldestDay`.
+  const weeksBack = Math.min(selectedWeeksBack, countWeeksBack(oldestDay, today));
 
   const lastDay = shiftDay(today, -weeksBack * DAYS_PER_WEEK);
   const firstDay = shiftDay(lastDay, 1 - DAYS_PER_WEEK);
@@ -40,7 +42,7 @@ export function WeekCard({ initialDay, oldestDay, onPressDay }: WeekCardProps): 
 
   function selectWeek(count: number): void {
     playSelectionHaptic();
-    setWeeksBack(count);
+    setSelectedWeeksBack(count);
   }
 
   return (

@@ -1,5 +1,5 @@
-import { useNavigation } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { useNavigation, useRoute } from "expo-router";
+import { type NavigationAction, StackActions, usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useRef, useState } from "react";
 
 import { type CloseOptions, useCloseScreen } from "./useCloseScreen";
@@ -15,6 +15,7 @@ export interface DiscardGuard {
 /** Holds back the header button, Android Back and the iOS swipe while `hasChanges`, until the user confirms. */
 export function useDiscardGuard(hasChanges: boolean, onLeave?: () => void): DiscardGuard {
   const navigation = useNavigation();
+  const route = useRoute();
   const closeScreen = useCloseScreen();
   const isCommitted = useRef(false);
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
@@ -24,9 +25,15 @@ export function useDiscardGuard(hasChanges: boolean, onLeave?: () => void): Disc
     navigation.dispatch(action);
   }
 
+  function requestConfirmation(action: NavigationAction): void {
+    // The action can come from a screen above this one, and a covered screen cannot show its dialog.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+    setPendingAction(action);
+  }
+
   usePreventRemove(hasChanges, ({ data }) => {
     if (isCommitted.current) leaveScreen(data.action);
-    else setPendingAction(data.action);
+    else requestConfirmation(data.action);
   });
 
   useEffect(() => {
