@@ -7,13 +7,14 @@ import { type DiscardGuard, useDiscardGuard } from "@/shared/lib/navigation";
 import type { MealForm } from "./useMealForm";
 
 /** Asks before leaving with unsaved work, which a restored draft always has, and closes the draft on leaving. */
-export function useEditorGuard(form: MealForm, initialDraft: MealDraft, isRestored: boolean): DiscardGuard {
+export function useEditorGuard(
+  form: MealForm,
+  initialDraft: MealDraft,
+  { isRestored, isPhotoPending }: { isRestored: boolean; isPhotoPending: boolean },
+): DiscardGuard {
   const closeDraft = useDraft(draft => draft.closeDraft);
   const hasContentChanged = useDraft(
-    draft =>
-      draft.pendingPhotoUri !== null ||
-      draft.photoUri !== initialDraft.photoUri ||
-      !shallow(draft.items, initialDraft.items),
+    draft => draft.photoUri !== initialDraft.photoUri || !shallow(draft.items, initialDraft.items),
   );
   const haveDetailsChanged = useStore(
     form.store,
@@ -23,5 +24,5 @@ export function useEditorGuard(form: MealForm, initialDraft: MealDraft, isRestor
       resolveMealType(values) !== resolveMealType(initialDraft),
   );
 
-  return useDiscardGuard(isRestored || hasContentChanged || haveDetailsChanged, closeDraft);
+  return useDiscardGuard(isRestored || isPhotoPending || hasContentChanged || haveDetailsChanged, closeDraft);
 }

@@ -1,5 +1,5 @@
 import { useField } from "@tanstack/react-form";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isInFuture } from "@/entities/meal";
@@ -9,6 +9,8 @@ import { type DateTimePickerProps, useServices } from "@/shared/services";
 import { Chip, FieldError, Row } from "@/shared/ui";
 
 import type { MealForm } from "../model/useMealForm";
+
+const REVALIDATION_INTERVAL_MS = 15_000;
 
 interface DateTimeFieldProps {
   form: MealForm;
@@ -27,6 +29,13 @@ export function DateTimeField({ form, savedEatenAt }: DateTimeFieldProps): React
   const field = useField({ form, name: "eatenAt", validators: { onMount: validate, onChange: validate } });
   const eatenAt = field.state.value;
   const [error] = field.state.meta.errors;
+
+  useEffect(() => {
+    if (error === undefined) return undefined;
+    // A future time becomes valid as the clock advances. Setting the value runs its validator again.
+    const interval = setInterval(() => form.setFieldValue("eatenAt", eatenAt), REVALIDATION_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [eatenAt, error, form]);
 
   const dayText = formatRelativeDay(getTimestampDay(eatenAt));
   const timeText = formatClockTime(eatenAt);

@@ -19,6 +19,7 @@ import {
 
 import { useEditorGuard } from "../model/useEditorGuard";
 import { useMealForm } from "../model/useMealForm";
+import { usePhotoSources } from "../model/usePhotoSources";
 import { DateTimeField } from "./DateTimeField";
 import { DraftItems } from "./DraftItems";
 import { DraftSummary } from "./DraftSummary";
@@ -42,7 +43,9 @@ interface MealEditorProps {
 export function MealEditor({ initialDraft, mode, onStartOver }: MealEditorProps): ReactNode {
   const { t } = useTranslation();
   const form = useMealForm(initialDraft, mode);
-  const guard = useEditorGuard(form, initialDraft, onStartOver !== undefined);
+  const photoSources = usePhotoSources();
+  const isPhotoPending = photoSources.isPending;
+  const guard = useEditorGuard(form, initialDraft, { isRestored: onStartOver !== undefined, isPhotoPending });
 
   const { height } = useScaledViewport();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
@@ -67,14 +70,14 @@ export function MealEditor({ initialDraft, mode, onStartOver }: MealEditorProps)
         )}
         <RecentFoods />
         <Section icon="camera-outline" title={t("editor.photoAndNote")}>
-          <PhotoField />
+          <PhotoField sources={photoSources} />
           <NoteField form={form} />
         </Section>
         {mode === "edit" && <DeleteMealButton mealId={initialDraft.mealId} closeScreen={guard.commitAndClose} />}
       </ScrollContent>
       <ScreenFooter>
         {isSummaryPinned && !isKeyboardVisible && <DraftSummary hasScale={height >= MIN_HEIGHT_FOR_PINNED_SCALE} />}
-        <SaveMealButton form={form} closeScreen={guard.commitAndClose} />
+        <SaveMealButton form={form} isPhotoPending={isPhotoPending} closeScreen={guard.commitAndClose} />
       </ScreenFooter>
       <DiscardDialog guard={guard} />
     </Screen>

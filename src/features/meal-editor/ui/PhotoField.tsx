@@ -6,16 +6,14 @@ import { MealPhoto, useDraft } from "@/entities/meal";
 import { useServices } from "@/shared/services";
 import { AppText, Button, Card, Notice, radius, Row, spacing, useColors } from "@/shared/ui";
 
-import { usePhotoSources } from "../model/usePhotoSources";
+import type { PhotoSources } from "../model/usePhotoSources";
 
-export function PhotoField(): ReactNode {
+export function PhotoField({ sources }: { sources: PhotoSources }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { openSystemSettings } = useServices();
-  const { error, openCamera, openLibrary } = usePhotoSources();
+  const { error, isPending, openCamera, openLibrary, removePhoto } = sources;
   const photoUri = useDraft(draft => draft.photoUri);
-  const isPending = useDraft(draft => draft.pendingPhotoUri !== null);
-  const removePhoto = useDraft(draft => draft.removePhoto);
   const buttonProps = { isCompact: true, variant: "secondary", style: styles.button } as const;
 
   return (

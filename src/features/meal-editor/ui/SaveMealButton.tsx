@@ -12,10 +12,11 @@ import type { MealForm } from "../model/useMealForm";
 
 interface SaveMealButtonProps {
   form: MealForm;
+  isPhotoPending: boolean;
   closeScreen: (options: CloseOptions) => void;
 }
 
-export function SaveMealButton({ form, closeScreen }: SaveMealButtonProps): ReactNode {
+export function SaveMealButton({ form, isPhotoPending, closeScreen }: SaveMealButtonProps): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDay } = useDateFormats();
   const today = useToday();
@@ -23,7 +24,6 @@ export function SaveMealButton({ form, closeScreen }: SaveMealButtonProps): Reac
   const diary = useDiary();
   const draftStore = useDraftStore();
   const hasItems = useDraft(draft => draft.items.length > 0);
-  const isPhotoPending = useDraft(draft => draft.pendingPhotoUri !== null);
   const isFormValid = useStore(form.store, state => state.isValid);
   const [hasFailed, setHasFailed] = useState(false);
 
