@@ -9,7 +9,7 @@ export function useCameraPermission(): boolean | null {
   const [isGranted, setIsGranted] = useState<boolean | null>(null);
 
   useEffect(() => {
-    const checkPermission = (): void => void camera.hasPermission().then(setIsGranted);
+    const checkPermission = (): void => void camera.hasPermission().then(setIsGranted, () => setIsGranted(false));
     checkPermission();
     const subscription = AppState.addEventListener("change", checkPermission);
     return () => subscription.remove();

@@ -12,6 +12,7 @@ import {
   Touchable,
   useColors,
   useShowToast,
+  useSingleTap,
 } from "@/shared/ui";
 
 interface ViewfinderProps {
@@ -43,6 +44,8 @@ export function Viewfinder({ onCapture, onUnavailable }: ViewfinderProps): React
     }
   }
 
+  const handleShutterPress = useSingleTap<void>(takePhoto);
+
   return (
     <>
       <View style={styles.preview}>
@@ -60,7 +63,7 @@ export function Viewfinder({ onCapture, onUnavailable }: ViewfinderProps): React
         aria-label={t("camera.shutter")}
         disabled={status !== "ready"}
         style={[styles.shutter, status !== "ready" && styles.disabled]}
-        onPress={takePhoto}
+        onPress={handleShutterPress}
       >
         <View style={styles.shutterCenter} />
       </Touchable>
