@@ -5,10 +5,10 @@ import { RequireDraft } from "@/app/RequireDraft";
 import { ServingPickerSheet } from "@/features/serving-picker";
 
 export default function ServingRoute(): ReactNode {
-  const { foodId, itemId } = useLocalSearchParams<{ foodId: string; itemId?: string }>();
+  const { foodId, itemId, serving } = useLocalSearchParams<{ foodId: string; itemId?: string; serving?: "recent" }>();
   return (
     <RequireDraft>
-      <ServingPickerSheet foodId={foodId} itemId={itemId} />
+      <ServingPickerSheet foodId={foodId} itemId={itemId} usesRecentServing={serving === "recent"} />
     </RequireDraft>
   );
 }

@@ -4,8 +4,8 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { getFoodKey, type ItemValues } from "@/entities/meal";
-import { Button, EmptyState, ScrollContent, Section, spacing } from "@/shared/ui";
+import { getFoodKey, type ItemValues, MAX_ITEM_COUNT, useDraft } from "@/entities/meal";
+import { Button, EmptyState, ScrollContent, Section, spacing, useShowToast } from "@/shared/ui";
 
 import { type FoodSection, useFoodSections } from "../model/useFoodSections";
 import { FoodRow } from "./FoodRow";
@@ -15,24 +15,33 @@ const SECTION_ICONS = { recent: "refresh", common: "star-outline", results: "lis
 /** A section's heading, or a food. */
 type ListRow = FoodSection["name"] | ItemValues;
 
-function openSheet(pathname: "/serving" | "/manual-item", params: Record<string, string>): void {
-  Keyboard.dismiss();
-  router.navigate({ pathname, params });
-}
-
-function openFood({ foodId, name }: ItemValues): void {
-  if (foodId) openSheet("/serving", { foodId });
-  else openSheet("/manual-item", { name });
-}
-
 export function FoodList({ query, onAdd }: { query: string; onAdd: (item: ItemValues) => void }): ReactNode {
   const { t } = useTranslation();
+  const showToast = useShowToast();
+  const isMealFull = useDraft(draft => draft.items.length >= MAX_ITEM_COUNT);
   const list = useRef<FlashListRef<ListRow>>(null);
-  const rows = useFoodSections(query).flatMap<ListRow>(section => [section.name, ...section.items]);
+  const sections = useFoodSections(query);
+  const rows = sections.flatMap<ListRow>(section => [section.name, ...section.items]);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
+
+  function openSheet(pathname: "/serving" | "/manual-item", params: Record<string, string>): void {
+    if (isMealFull) {
+      showToast(t("validation.mealFull", { max: MAX_ITEM_COUNT }), "error");
+      return;
+    }
+    Keyboard.dismiss();
+    router.navigate({ pathname, params });
+  }
+
+  function openFood(item: ItemValues): void {
+    const { foodId, name } = item;
+    const isRecent = sections.some(section => section.name === "recent" && section.items.includes(item));
+    if (foodId) openSheet("/serving", isRecent ? { foodId, serving: "recent" } : { foodId });
+    else openSheet("/manual-item", { name });
+  }
 
   const manualButton = (
     <Button

@@ -2,16 +2,23 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { CustomFood } from "@/entities/food";
-import { createCustomItem, DEFAULT_GI, type MealItem } from "@/entities/meal";
+import { createCustomItem, DEFAULT_GI, type ItemValues, type MealItem } from "@/entities/meal";
 import { formatQuantity, SINGLE_QUANTITY } from "@/shared/lib/serving";
 
 import { parseServingCount } from "../model/servingInput";
 import { PickerLayout } from "./PickerLayout";
 import { QuantityField } from "./QuantityField";
 
-export function CustomFoodPicker({ food, changedItem }: { food: CustomFood; changedItem?: MealItem }): ReactNode {
+interface CustomFoodPickerProps {
+  food: CustomFood;
+  /** Supplies the serving that is selected at first. */
+  initialItem?: ItemValues;
+  changedItem?: MealItem;
+}
+
+export function CustomFoodPicker({ food, initialItem, changedItem }: CustomFoodPickerProps): ReactNode {
   const { t } = useTranslation();
-  const [quantityText, setQuantityText] = useState(formatQuantity(changedItem?.portion?.quantity ?? SINGLE_QUANTITY));
+  const [quantityText, setQuantityText] = useState(formatQuantity(initialItem?.portion?.quantity ?? SINGLE_QUANTITY));
   const { value: quantity, error } = parseServingCount(quantityText);
 
   return (

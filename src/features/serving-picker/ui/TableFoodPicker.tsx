@@ -7,6 +7,7 @@ import {
   createDatabaseItem,
   DEFAULT_GI,
   getItemServing,
+  type ItemValues,
   type MealItem,
   OUNCE_PORTION,
   useItemText,
@@ -25,13 +26,20 @@ import { UnitOption } from "./UnitOption";
 const GRAMS_INPUT_WIDTH = 104;
 
 /** Ounces are offered in English, and in any language for an item already measured in them. */
-function listPortions(food: Food, language: Language, changedItem?: MealItem): Portion[] {
-  const offersOunces = language === "en" || changedItem?.portion?.label === OUNCE_PORTION.label;
+function listPortions(food: Food, language: Language, initialItem?: ItemValues): Portion[] {
+  const offersOunces = language === "en" || initialItem?.portion?.label === OUNCE_PORTION.label;
   const hasOunces = food.portions.some(({ label }) => label === OUNCE_PORTION.label);
   return offersOunces && !hasOunces ? [...food.portions, OUNCE_PORTION] : food.portions;
 }
 
-export function TableFoodPicker({ food, changedItem }: { food: Food; changedItem?: MealItem }): ReactNode {
+interface TableFoodPickerProps {
+  food: Food;
+  /** Supplies the serving that is selected at first. */
+  initialItem?: ItemValues;
+  changedItem?: MealItem;
+}
+
+export function TableFoodPicker({ food, initialItem, changedItem }: TableFoodPickerProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { fontScale } = useScaledViewport();
@@ -40,7 +48,7 @@ export function TableFoodPicker({ food, changedItem }: { food: Food; changedItem
 
   const [input, setInput] = useState(() =>
     formatServingInput(
-      changedItem ? getItemServing(changedItem, food) : { portion: food.portions[0], quantity: SINGLE_QUANTITY },
+      initialItem ? getItemServing(initialItem, food) : { portion: food.portions[0], quantity: SINGLE_QUANTITY },
     ),
   );
   const updateInput = (changes: Partial<ServingInput>): void => setInput(current => ({ ...current, ...changes }));
@@ -62,7 +70,7 @@ export function TableFoodPicker({ food, changedItem }: { food: Food; changedItem
       changedItem={changedItem}
     >
       <View role="radiogroup" aria-label={t("serving.unit")}>
-        {listPortions(food, language, changedItem).map(portion => (
+        {listPortions(food, language, initialItem).map(portion => (
           <View key={portion.label}>
             <UnitOption
               label={formatPortion(portion.label, SINGLE_QUANTITY, t)}
