@@ -1,6 +1,7 @@
 import { removeAmounts } from "./amounts";
 import { matchWithoutExtraWords } from "./extraWords";
 import { hasHangul } from "./hangul";
+import { removeKoreanEndings } from "./koreanEndings";
 import { type Match, type MatchTier, matchWithSynonyms } from "./matching";
 import { splitWords } from "./normalize";
 import { filterByQualifiers } from "./qualifiers";
@@ -21,9 +22,9 @@ function hasTierAtLeast(matches: Match<SearchableFood>[], minimumTier: MatchTier
 function findMatches<T extends SearchableFood>(foods: readonly T[], typedWords: string[]): Match<T>[] {
   // A number may belong to the name ("7up"), so the query is tried as typed before its amount is removed.
   let matches = matchWithSynonyms(foods, typedWords);
-  const words = removeAmounts(typedWords);
-  const hasAmount = words.join(" ") !== typedWords.join(" ");
-  if (hasAmount && !hasTierAtLeast(matches, "exactAlias")) matches = matches.concat(matchWithSynonyms(foods, words));
+  const words = removeKoreanEndings(removeAmounts(typedWords));
+  const isShortened = words.join(" ") !== typedWords.join(" ");
+  if (isShortened && !hasTierAtLeast(matches, "exactAlias")) matches = matches.concat(matchWithSynonyms(foods, words));
   if (hasTierAtLeast(matches, "wordPrefixes") || words.length > MAX_FALLBACK_WORD_COUNT) return matches;
 
   matches = matches.concat(matchCheonjiinState(foods, words), matchWithTypo(foods, words));

@@ -46,6 +46,7 @@ describe("searchFoods over the bundled table", () => {
     ["creme", /cr[eè]me/i],
     ["crepe (", /^Crepe$/],
     ["tortila", /tortilla$/i],
+    ["cantelope", /^Cantaloupe$/],
     ["aubergine", /eggplant$/i],
     ["pbj", /^Peanut butter and jelly sandwich$/],
     ["3 pancakes", /^Pancake$/],
@@ -60,6 +61,9 @@ describe("searchFoods over the bundled table", () => {
     ["쇠고기", /소고기$/],
     ["비냉", /^비빔냉면$/],
     ["만두 5개", /만두$/],
+    ["감자 삶은거", /^삶은 감자$/],
+    ["고구마 찐 것 2개", /^찐 고구마$/],
+    ["치즈버거 2개", /^치즈버거$/],
     ["찌개", /찌개$/],
     ["감", /^단?감$/],
   ])("answers %j with a Korean name matching %s", (query, expectedName) => {
