@@ -3,9 +3,13 @@ import type { Services } from "@/shared/services";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { createBrowserPhotoStorage } from "./browserPhotoStorage";
 
-/** Makes browser text behave as on a phone: Korean wraps between words, and inputs draw their own focus border. */
+/**
+ * Makes browser text behave as on a phone: Korean wraps between words, text has React Native's flex defaults, and
+ * inputs draw their own focus border.
+ */
 const PHONE_TEXT_CSS = `
   body { word-break: keep-all; }
+  :where([dir]) { min-width: 0; flex-shrink: 0; }
   input, textarea { outline: none; }
 `;
 

@@ -26,11 +26,14 @@ export function isDiaryName(name: string): name is DiaryName {
   return Object.hasOwn(DIARY_WRITERS, name);
 }
 
-/** Writes the sample diary `name` and accepts the disclaimer, unless the storage already holds meals. */
+/** Writes the sample diary `name` and accepts the disclaimer, unless that diary's own storage already holds it. */
 export async function seedDiary(services: Services, name: DiaryName): Promise<void> {
   const { diaryStore, preferenceStore } = createStores(services);
-  if (diaryStore.getState().listDays().length > 0) return;
+  // The disclaimer is accepted last, so meals without it come from a write that a reload interrupted.
+  const isComplete = preferenceStore.getState().settings.disclaimerAcceptedAt !== null;
+  if (isComplete && diaryStore.getState().listDays().length > 0) return;
 
+  services.keyValueStorage.erase();
   await DIARY_WRITERS[name](services, getLocales()[0].languageCode === "ko" ? "ko" : "en");
   preferenceStore.getState().acceptDisclaimer();
 }
