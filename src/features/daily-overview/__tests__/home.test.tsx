@@ -132,7 +132,7 @@ describe("the ad", () => {
     expect(screen.queryByText("Advertisement", { includeHiddenElements: true })).toBeNull();
   });
 
-  it("is replaced by nothing when absent", async () => {
+  it("has no placeholder when absent", async () => {
     await launchApp(createAdServices());
     const countWithAd = countHostElements();
     screen.unmount();

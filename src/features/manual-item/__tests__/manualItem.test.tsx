@@ -140,6 +140,16 @@ describe("submitting", () => {
     expect(screen.queryByText("Discard changes?")).toBeNull();
   });
 
+  it("ignores a second tap that lands on the editor's Save", async () => {
+    const services = await launchEditor();
+    await fillManualItem();
+
+    fireEvent.press(getButton("Add"));
+    await tapControl("Save");
+
+    expect(readStoredMeals(services)).toEqual([]);
+  });
+
   it("replaces the changed item", async () => {
     await launchFilledSheet();
     await typeText("Total carbs", "35");
