@@ -17,7 +17,8 @@ function PreferredLanguageProvider({ children }: PropsWithChildren): ReactNode {
 export function RootProviders({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
+      {/* Preloading would load the iOS keyboard on the main thread before Home appears. */}
+      <KeyboardProvider preload={false}>
         <ServicesContext value={services}>
           <StoreProviders>
             <TodayProvider>

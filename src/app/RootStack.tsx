@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useColorScheme } from "react-native";
 
@@ -18,11 +19,16 @@ const SHEET_OPTIONS = {
 
 const FULL_SCREEN_OPTIONS = { presentation: "fullScreenModal", animation: "fade" } as const;
 
+// Without this, the splash screen gives way to a blank frame before the first screen renders.
+void SplashScreen.preventAutoHideAsync();
+
 export function RootStack(): ReactNode {
   const { t } = useTranslation();
   const { keyValueStorage } = useServices();
   const isDark = useColorScheme() === "dark";
   const hasAcceptedDisclaimer = usePreferences().settings.disclaimerAcceptedAt !== null;
+
+  useEffect(() => SplashScreen.hide(), []);
 
   if (hasNewerSchema(keyValueStorage)) {
     return <MessageScreen icon="arrow-up-circle-outline" title={t("newerData.title")} body={t("newerData.body")} />;

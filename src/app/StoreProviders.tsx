@@ -4,7 +4,6 @@ import { CatalogStoreContext } from "@/entities/food";
 import { MealStoresContext } from "@/entities/meal";
 import { PreferenceStoreContext } from "@/entities/preference";
 import { createRequiredContext } from "@/shared/lib/createRequiredContext";
-import { hasNewerSchema } from "@/shared/lib/storage";
 import { useServices } from "@/shared/services";
 
 import { createStores } from "./stores";
@@ -17,9 +16,7 @@ export function StoreProviders({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [stores, setStores] = useState(() => createStores(services));
 
-  useEffect(() => {
-    if (!hasNewerSchema(services.keyValueStorage)) stores.deleteOrphanedPhotos();
-  }, [services, stores]);
+  useEffect(() => stores.deleteOrphanedPhotos(), [stores]);
 
   function deleteAllData(): void {
     // Photos go first: if that throws, the diary is still there from which to try again.
