@@ -13,6 +13,6 @@ if (queries.length === 0) {
 const foods = readFoodTable();
 for (const query of queries) {
   // `searchFoods` ranks a query in Hangul as Korean, so `language` applies only to the other queries.
-  const results = searchFoods(foods, query, { language: "en", loggedFoodIds: new Set(), limit: RESULT_LIMIT });
+  const results = searchFoods(foods, query, { language: "en", loggedFoodIds: new Set(), limit: RESULT_LIMIT }).foods;
   console.log(JSON.stringify({ query, foodIds: results.map(({ id }) => id) }));
 }

@@ -1,8 +1,7 @@
-import { Big } from "big.js";
 import { z } from "zod";
 
 import { countCharacters } from "@/shared/lib/countCharacters";
-import { type NumberError, parseDecimal } from "@/shared/lib/numbers";
+import { formatAmountInput, type NumberError, parseDecimal } from "@/shared/lib/numbers";
 
 /** The greatest value of each numeric field, and the greatest length of `name`. */
 export const NUTRITION_LIMITS = { name: 80, carbsG: 500, kcal: 5000, gi: 110 };
@@ -36,11 +35,6 @@ export const nutritionSchema = z.object({
 
 export type NutritionInput = z.input<typeof nutritionSchema>;
 export type NutritionValues = z.output<typeof nutritionSchema>;
-
-/** `String` would write a very small `amount` with an exponent, which `parseDecimal` rejects. */
-function formatAmountInput(amount: number | null = null): string {
-  return amount === null ? "" : Big(amount).toFixed();
-}
 
 export function formatNutritionInput({ name = "", carbsG, kcal, gi }: Partial<NutritionValues>): NutritionInput {
   return { name, carbsG: formatAmountInput(carbsG), kcal: formatAmountInput(kcal), gi: formatAmountInput(gi) };

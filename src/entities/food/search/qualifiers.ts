@@ -35,19 +35,17 @@ export const CARB_QUALIFIERS: Qualifier[] = [
   { english: ["cauliflower"], korean: ["콜리플라워", "컬리플라워"] },
 ];
 
-/** Contains 키토 by chance. */
-const TAQUITO = /타키토/g;
-
-/** `text` must hold normalized words, each between spaces. */
-function hasQualifier(text: string, { english, korean }: Qualifier): boolean {
-  const koreanText = text.replace(TAQUITO, "");
-  return english.some(word => text.includes(` ${word} `)) || korean.some(word => koreanText.includes(word));
-}
+/** Each pattern expects normalized words between spaces. The lookbehind excludes 타키토, which contains 키토 by chance. */
+const QUALIFIER_PATTERNS = CARB_QUALIFIERS.map(
+  ({ english, korean }) => new RegExp(` (?:${english.join("|")}) |(?:${korean.join("|")})(?<!타키토)`),
+);
 
 /** Returns the foods whose names or aliases have every carb qualifier in the normalized `words`. */
 export function filterByQualifiers<T extends SearchableFood>(foods: readonly T[], words: string[]): readonly T[] {
   const text = ` ${words.join(" ")} `;
-  const qualifiers = CARB_QUALIFIERS.filter(qualifier => hasQualifier(text, qualifier));
-  if (qualifiers.length === 0) return foods;
-  return foods.filter(food => qualifiers.every(qualifier => hasQualifier(food.searchKeys.words, qualifier)));
+  const patterns = QUALIFIER_PATTERNS.filter(pattern => pattern.test(text));
+  return patterns.reduce(
+    (candidates, pattern) => candidates.filter(food => pattern.test(food.searchKeys.words)),
+    foods,
+  );
 }

@@ -14,21 +14,33 @@ const MAX_QUERY_LENGTH = 100;
 /** The fallbacks scan the foods several times per word, and a longer text is not the name of a food. */
 const MAX_FALLBACK_WORD_COUNT = 6;
 
+interface SearchResult<T> {
+  foods: T[];
+  /** Whether `foods` match only a corrected or shortened query, and so may be other foods than the one typed. */
+  isApproximate: boolean;
+}
+
 function hasTierAtLeast(matches: Match<SearchableFood>[], minimumTier: MatchTier): boolean {
   return matches.some(({ tier }) => isTierAtLeast(tier, minimumTier));
 }
 
 /** Reads `typedWords` ever more loosely, and stops at the first step that gives a good match. */
-function findMatches<T extends SearchableFood>(foods: readonly T[], typedWords: string[]): Match<T>[] {
+function findMatches<T extends SearchableFood>(
+  foods: readonly T[],
+  typedWords: string[],
+): { matches: Match<T>[]; isApproximate: boolean } {
   // A number may belong to the name ("7up"), so the query is tried as typed before its amount is removed.
   let matches = matchWithSynonyms(foods, typedWords);
   const words = removeKoreanEndings(removeAmounts(typedWords));
   const isShortened = words.join(" ") !== typedWords.join(" ");
   if (isShortened && !hasTierAtLeast(matches, "exactAlias")) matches = matches.concat(matchWithSynonyms(foods, words));
-  if (hasTierAtLeast(matches, "wordPrefixes") || words.length > MAX_FALLBACK_WORD_COUNT) return matches;
+  if (hasTierAtLeast(matches, "wordPrefixes") || words.length > MAX_FALLBACK_WORD_COUNT) {
+    return { matches, isApproximate: false };
+  }
 
+  const isApproximate = matches.length === 0;
   matches = matches.concat(matchCheonjiinState(foods, words), matchWithTypo(foods, words));
-  return matches.length > 0 ? matches : matchWithoutExtraWords(foods, words);
+  return { matches: matches.length > 0 ? matches : matchWithoutExtraWords(foods, words), isApproximate };
 }
 
 /**
@@ -39,10 +51,11 @@ export function searchFoods<T extends SearchableFood>(
   foods: readonly T[],
   query: string,
   options: RankingOptions,
-): T[] {
+): SearchResult<T> {
   const words = splitWords(query.trim().slice(0, MAX_QUERY_LENGTH));
   const language = words.some(hasHangul) ? "ko" : options.language;
   // Filtering first keeps every fallback from answering "keto bread" with ordinary bread.
   const qualifiedFoods = filterByQualifiers(foods, words);
-  return rankMatches(findMatches(qualifiedFoods, words), { ...options, language });
+  const { matches, isApproximate } = findMatches(qualifiedFoods, words);
+  return { foods: rankMatches(matches, { ...options, language }), isApproximate };
 }

@@ -6,9 +6,9 @@ import { createRequiredContext } from "@/shared/lib/createRequiredContext";
 import type { LocalDay } from "@/shared/lib/dates";
 import { useShowToast } from "@/shared/ui";
 
-import { type FoodValues, recalculateItem } from "../model/itemValues";
 import type { ItemValues, Meal } from "../model/meal";
 import { MAX_ITEM_COUNT } from "../model/mealRules";
+import { type FoodLookup, resolveRecentItems } from "../model/resolveRecentItems";
 import type { DiaryDay } from "../model/totals";
 import type { MealRepository } from "../storage/mealRepository";
 import type { DraftState } from "./draftStore";
@@ -38,24 +38,9 @@ export function useWeek(lastDay: LocalDay): DiaryDay[] {
   return useMemo(() => diary.readWeek(lastDay), [diary, lastDay]);
 }
 
-/** Returns the last serving of each recent food with the food's current values, leaving out deleted foods. */
-export function useRecentItems(
-  catalog: { findFood: (foodId: string) => FoodValues | undefined },
-  maxCount: number,
-): ItemValues[] {
+export function useRecentItems(catalog: FoodLookup, maxCount: number): ItemValues[] {
   const diary = useDiary();
-  return useMemo(
-    () =>
-      diary
-        .readRecentItems()
-        .slice(0, maxCount)
-        .flatMap(item => {
-          if (item.foodId === null) return [item];
-          const food = catalog.findFood(item.foodId);
-          return food ? [recalculateItem(item, food)] : [];
-        }),
-    [diary, catalog, maxCount],
-  );
+  return useMemo(() => resolveRecentItems(diary.readRecentItems(), catalog, maxCount), [diary, catalog, maxCount]);
 }
 
 export function useDraftStore(): StoreApi<DraftState> {

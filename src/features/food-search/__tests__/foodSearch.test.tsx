@@ -181,3 +181,15 @@ describe("with an unreadable food table", () => {
     expect(getButton("Remove rice")).toBeOnTheScreen();
   });
 });
+
+it.each([
+  ["white rice", "Results"],
+  ["whtie rice", "Similar names"],
+  ["truffle rice", "Similar names"],
+])("heads the matches of %j with %j", async (query, expectedHeading) => {
+  await launchSearch();
+
+  await typeText("Search foods", query);
+
+  expect(getHeading(expectedHeading)).toBeOnTheScreen();
+});

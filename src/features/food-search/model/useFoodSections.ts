@@ -8,7 +8,7 @@ const MAX_RESULT_COUNT = 50;
 const MAX_RECENT_COUNT = 15;
 
 export interface FoodSection {
-  name: "recent" | "common" | "results";
+  name: "recent" | "common" | "results" | "similar";
   /** Each food in the serving that its "+" adds. */
   items: ItemValues[];
 }
@@ -37,8 +37,8 @@ export function useFoodSections(query: string): FoodSection[] {
   }
 
   function listResults(): FoodSection[] {
-    const results = searchFoods(foods, query, { language, loggedFoodIds, limit: MAX_RESULT_COUNT });
-    return [{ name: "results", items: results.map(createDefaultItem) }];
+    const result = searchFoods(foods, query, { language, loggedFoodIds, limit: MAX_RESULT_COUNT });
+    return [{ name: result.isApproximate ? "similar" : "results", items: result.foods.map(createDefaultItem) }];
   }
 
   return (query === "" ? listSuggestions() : listResults()).filter(section => section.items.length > 0);

@@ -10,7 +10,12 @@ import { Button, EmptyState, ScrollContent, Section, spacing, useShowToast } fro
 import { type FoodSection, useFoodSections } from "../model/useFoodSections";
 import { FoodRow } from "./FoodRow";
 
-const SECTION_ICONS = { recent: "refresh", common: "star-outline", results: "list" } as const;
+const SECTION_ICONS = {
+  recent: "refresh",
+  common: "star-outline",
+  results: "list",
+  similar: "help-circle-outline",
+} as const;
 
 /** A section's heading, or a food. */
 type ListRow = FoodSection["name"] | ItemValues;

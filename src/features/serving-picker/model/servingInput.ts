@@ -1,5 +1,5 @@
 import { calculateGrams, isValidWeight, type Serving } from "@/entities/meal";
-import { type NumberError, parseDecimal, type ParseResult } from "@/shared/lib/numbers";
+import { formatAmountInput, type NumberError, parseDecimal, type ParseResult } from "@/shared/lib/numbers";
 import { formatQuantity, getQuantityValue, parseQuantity, type Portion, type Quantity } from "@/shared/lib/serving";
 
 /** A custom food has no weight for the grams limit to apply to. */
@@ -16,7 +16,7 @@ export interface ServingInput {
 }
 
 export function formatServingInput(serving: Serving): ServingInput {
-  if ("grams" in serving) return { portion: null, quantityText: "1", gramsText: String(serving.grams) };
+  if ("grams" in serving) return { portion: null, quantityText: "1", gramsText: formatAmountInput(serving.grams) };
   return { portion: serving.portion, quantityText: formatQuantity(serving.quantity), gramsText: "" };
 }
 

@@ -1,3 +1,3 @@
 export { roundToTenth, sumToTenth } from "./decimal";
-export { formatAmount, formatLoad } from "./formatNumber";
+export { formatAmount, formatAmountInput, formatLoad } from "./formatNumber";
 export { convertToHalfWidth, type NumberError, parseDecimal, type ParseResult } from "./parseDecimal";

@@ -91,7 +91,7 @@ describe("custom foods", () => {
     const food = makeSearchable(createTestContext().catalog.saveCustomFood(BUN_VALUES));
     const options = { language: "en", loggedFoodIds: new Set(), limit: 10 };
 
-    expect(searchFoods([RICE_FIXTURE, food], "bun", options)).toEqual([food]);
+    expect(searchFoods([RICE_FIXTURE, food], "bun", options).foods).toEqual([food]);
   });
 });
 

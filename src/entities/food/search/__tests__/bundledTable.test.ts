@@ -7,7 +7,7 @@ const FOODS = foodTable as Food[];
 const COMMON_FOODS = FOODS.filter(food => food.commonnessUs >= 4 || food.commonnessKr >= 4);
 
 function searchTable(query: string, foods = FOODS): Food[] {
-  return searchFoods(foods, query, { language: "en", loggedFoodIds: new Set(), limit: 10 });
+  return searchFoods(foods, query, { language: "en", loggedFoodIds: new Set(), limit: 10 }).foods;
 }
 
 function listTypingStates(text: string): string[] {

@@ -13,6 +13,6 @@ export function buildFood(name: string, { nameKo, aliases = [], ...overrides }: 
 }
 
 export function searchIds(foods: SearchableFood[], query: string, options: Partial<RankingOptions> = {}): string[] {
-  const results = searchFoods(foods, query, { language: "en", loggedFoodIds: new Set(), limit: 50, ...options });
+  const results = searchFoods(foods, query, { language: "en", loggedFoodIds: new Set(), limit: 50, ...options }).foods;
   return results.map(({ id }) => id);
 }
