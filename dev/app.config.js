@@ -18,5 +18,6 @@ module.exports = {
   // The terminal's "i" and "a" keys find the installed development build by these identifiers.
   ios: { bundleIdentifier: ios.bundleIdentifier },
   android: { package: android.package },
+  extra: { router: { sitemap: false } },
   web: { ...web, favicon: path.join(appDirectory, web.favicon) },
 };

@@ -5,7 +5,7 @@ import { Big } from "big.js";
 import { readCsv } from "./readCsv";
 
 /** A source row. Figures stay text, because an empty cell means "not reported" and never 0. */
-export interface SourceRow {
+interface SourceRow {
   carbs: string;
   kcal: string;
   reportCount: number;

@@ -19,7 +19,6 @@ export {
   type MealDetails,
   type MealDraft,
   type MealItem,
-  type MealType,
 } from "./model/meal";
 export { createEditDraft, createNewDraft } from "./model/mealDraft";
 export {

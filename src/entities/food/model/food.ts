@@ -3,7 +3,7 @@ import type { Portion } from "@/shared/lib/serving/portion";
 import type { SearchKeys } from "../search";
 
 /** Whether `gi` was measured on this food or borrowed from a similar one. */
-export type GiBasis = "same" | "similar";
+type GiBasis = "same" | "similar";
 
 /** One row of the bundled table, assets/data/foods.json. */
 export interface Food {

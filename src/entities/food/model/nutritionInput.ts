@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { countCharacters } from "@/shared/lib/countCharacters";
+import { countCharacters } from "@/shared/lib/text";
 import { formatAmountInput, type NumberError, parseDecimal } from "@/shared/lib/numbers";
 
 /** The greatest value of each numeric field, and the greatest length of `name`. */

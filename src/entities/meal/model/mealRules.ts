@@ -1,4 +1,4 @@
-import { countCharacters } from "@/shared/lib/countCharacters";
+import { countCharacters } from "@/shared/lib/text";
 import { getClockTime, type Timestamp } from "@/shared/lib/dates";
 
 import type { MealDetails, MealType } from "./meal";

@@ -16,12 +16,14 @@ const MARKER_SIZE = 16;
 
 interface BandScaleProps {
   scale: keyof typeof SCALES;
-  /** Without a load there is no marker, and every band is highlighted. */
+  /** Without a load there is no marker. */
   glycemicLoad?: number;
+  /** Highlights every band, instead of only the band of `glycemicLoad`. */
+  isLegend?: boolean;
 }
 
 /** Screen readers skip the scale, because text beside it always gives the load and band. */
-export function BandScale({ scale, glycemicLoad }: BandScaleProps): ReactNode {
+export function BandScale({ scale, glycemicLoad, isLegend = false }: BandScaleProps): ReactNode {
   const colors = useColors();
   const styles = useStyleSheet();
   const { thresholds, maxLoad } = SCALES[scale];
@@ -43,7 +45,7 @@ export function BandScale({ scale, glycemicLoad }: BandScaleProps): ReactNode {
               style={[
                 styles.segment,
                 { backgroundColor: colors[`${band}Fill`] },
-                activeBand && band !== activeBand && styles.inactive,
+                !isLegend && band !== activeBand && styles.inactive,
               ]}
             />
           </View>

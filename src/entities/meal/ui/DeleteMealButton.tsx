@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { StyleProp, ViewStyle } from "react-native";
 
 import type { CloseOptions } from "@/shared/lib/navigation";
 import { Button, Dialog, useAttemptWrite, useShowToast } from "@/shared/ui";
@@ -10,11 +9,11 @@ import { useDiary } from "../state/hooks";
 interface DeleteMealButtonProps {
   mealId: string;
   closeScreen: (options: CloseOptions) => void;
-  style?: StyleProp<ViewStyle>;
+  isCollapsible?: boolean;
 }
 
 /** Asks for confirmation, deletes the meal and closes the screens that show it. */
-export function DeleteMealButton({ mealId, closeScreen, style }: DeleteMealButtonProps): ReactNode {
+export function DeleteMealButton({ mealId, closeScreen, isCollapsible }: DeleteMealButtonProps): ReactNode {
   const { t } = useTranslation();
   const diary = useDiary();
   const showToast = useShowToast();
@@ -35,7 +34,7 @@ export function DeleteMealButton({ mealId, closeScreen, style }: DeleteMealButto
         variant="destructive"
         icon="trash-outline"
         label={t("common.delete")}
-        style={style}
+        isCollapsible={isCollapsible}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

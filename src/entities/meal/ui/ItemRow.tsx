@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { formatLoad } from "@/shared/lib/numbers";
+import { joinDetails } from "@/shared/lib/text";
 import { AppText, defineStyleSheet, radius, spacing, Touchable } from "@/shared/ui";
 
 import type { ItemValues } from "../model/meal";
@@ -32,7 +33,7 @@ export function ItemRow({ item, mealLoad, onPress }: ItemRowProps): ReactNode {
       <View style={styles.text}>
         <AppText weight="medium">{formatItemName(item)}</AppText>
         <AppText size="label" color="secondaryText">
-          {details.join(" · ")}
+          {joinDetails(details)}
         </AppText>
         {defaultGiText !== null && (
           <AppText size="caption" color="secondaryText">

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { AppText, Row, spacing } from "@/shared/ui";
+import { AppText, Row, spacing, useScaledViewport } from "@/shared/ui";
 
 import type { MealTotals } from "../model/totals";
 import { BandChip } from "./BandChip";
@@ -9,6 +10,8 @@ import { BandScale } from "./BandScale";
 
 /** A live load on the meal scale. `totals` is null while the input is incomplete. */
 export function LoadPreview({ label, totals }: { label: string; totals: MealTotals | null }): ReactNode {
+  const { isShort } = useScaledViewport();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   return (
     <View style={styles.preview}>
       <Row isSpread style={styles.heading}>
@@ -21,9 +24,7 @@ export function LoadPreview({ label, totals }: { label: string; totals: MealTota
           <AppText color="secondaryText">–</AppText>
         )}
       </Row>
-      <View style={!totals && styles.incomplete}>
-        <BandScale scale="meal" glycemicLoad={totals?.glycemicLoad} />
-      </View>
+      {!isShort && !isKeyboardVisible && <BandScale scale="meal" glycemicLoad={totals?.glycemicLoad} />}
     </View>
   );
 }
@@ -31,5 +32,4 @@ export function LoadPreview({ label, totals }: { label: string; totals: MealTota
 const styles = StyleSheet.create({
   preview: { gap: spacing.xs },
   heading: { minHeight: 28 },
-  incomplete: { opacity: 0.3 },
 });

@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { useDateFormats } from "@/shared/lib/i18n";
 import { formatLoad } from "@/shared/lib/numbers";
+import { joinDetails } from "@/shared/lib/text";
 import { AppText, defineStyleSheet, Icon, radius, spacing, Touchable, useScaledViewport } from "@/shared/ui";
 
 import type { Meal } from "../model/meal";
@@ -22,7 +23,7 @@ export function MealRow({ meal }: { meal: Meal }): ReactNode {
 
   const [firstName, ...otherNames] = meal.items.map(formatItemName);
   const otherItemsText = otherNames.length > 0 ? `\u00A0+\u00A0${otherNames.length}` : "";
-  const occasion = `${t(`mealType.${meal.mealType}`)} · ${formatClockTime(meal.eatenAt)}`;
+  const occasion = joinDetails([t(`mealType.${meal.mealType}`), formatClockTime(meal.eatenAt)]);
   const loadText = t("meal.loadWithBand", { load: formatLoad(meal.glycemicLoad), band: t(`band.${meal.band}`) });
 
   return (
@@ -40,14 +41,12 @@ export function MealRow({ meal }: { meal: Meal }): ReactNode {
       )}
       <View style={isNarrow ? styles.stackedBody : styles.body}>
         <View style={!isNarrow && styles.text}>
-          <View style={styles.title}>
-            <AppText weight="medium" numberOfLines={isNarrow ? 3 : 1}>
-              {firstName}
-            </AppText>
-            <AppText weight="medium" color="secondaryText" style={styles.otherItems}>
+          <AppText weight="medium" numberOfLines={3}>
+            {firstName}
+            <AppText weight="medium" color="secondaryText">
               {otherItemsText}
             </AppText>
-          </View>
+          </AppText>
           <AppText size="label" color="secondaryText">
             {occasion}
           </AppText>
@@ -76,8 +75,6 @@ const useStyleSheet = defineStyleSheet(colors => ({
   body: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
   stackedBody: { flex: 1, gap: spacing.xs },
   text: { flex: 1 },
-  title: { flexDirection: "row" },
-  otherItems: { flexShrink: 0 },
   figures: { alignItems: "flex-end", gap: spacing.xs },
-  stackedFigures: { alignItems: "flex-start" },
+  stackedFigures: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
 }));

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount, formatLoad } from "@/shared/lib/numbers";
-import { defineStyleSheet, FILL_ROW, radius, Row, spacing, Statistic } from "@/shared/ui";
+import { defineStyleSheet, FILL_ROW, radius, Row, spacing, Statistic, useScaledViewport } from "@/shared/ui";
 
 import type { Totals } from "../model/totals";
 
@@ -15,9 +15,10 @@ type TotalsRowProps = PropsWithChildren<{
 export function TotalsRow({ totals, variant, children }: TotalsRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyleSheet();
-  const style = [FILL_ROW, variant === "tiles" && styles.tile];
+  const { isCompact } = useScaledViewport();
+  const style = [FILL_ROW, variant === "tiles" && [styles.tile, isCompact && styles.compactTile]];
   return (
-    <Row>
+    <Row style={variant === "plain" && styles.plainRow}>
       <Statistic
         label={t("nutrient.carbs")}
         value={totals ? formatAmount(totals.totalCarbsG) : "–"}
@@ -41,5 +42,7 @@ export function TotalsRow({ totals, variant, children }: TotalsRowProps): ReactN
 }
 
 const useStyleSheet = defineStyleSheet(colors => ({
-  tile: { minWidth: "28%", padding: spacing.md, borderRadius: radius.md, backgroundColor: colors.control },
+  plainRow: { columnGap: spacing.md },
+  compactTile: { paddingHorizontal: spacing.sm },
+  tile: { minWidth: "24%", padding: spacing.md, borderRadius: radius.md, backgroundColor: colors.control },
 }));

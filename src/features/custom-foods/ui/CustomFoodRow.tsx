@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { CustomFood } from "@/entities/food";
 import { useItemText } from "@/entities/meal";
+import { joinDetails } from "@/shared/lib/text";
 import { AppText, Card, Icon, IconButton, spacing, Touchable } from "@/shared/ui";
 
 export function CustomFoodRow({ food, onDelete }: { food: CustomFood; onDelete: () => void }): ReactNode {
@@ -23,7 +24,7 @@ export function CustomFoodRow({ food, onDelete }: { food: CustomFood; onDelete: 
         <View style={styles.text}>
           <AppText weight="medium">{food.name}</AppText>
           <AppText size="label" color="secondaryText">
-            {details.join(" · ")}
+            {joinDetails(details)}
           </AppText>
         </View>
         <Icon name="create-outline" color="accentText" />

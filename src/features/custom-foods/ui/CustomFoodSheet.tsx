@@ -28,13 +28,13 @@ export function CustomFoodSheet({ foodId }: { foodId?: string }): ReactNode {
   return (
     <Sheet
       title={t(food ? "customFoods.editTitle" : "customFoods.newTitle")}
+      summary={<TypedLoadPreview values={loadValues} />}
       footer={<Button label={t("common.save")} disabled={!values} onPress={saveFood} />}
     >
       <AppText size="label" color="secondaryText">
         {t(food ? "customFoods.editNote" : "customFoods.newNote")}
       </AppText>
       <NutritionFields form={form} defaultGi={DEFAULT_GI} />
-      <TypedLoadPreview values={loadValues} />
       <DiscardDialog guard={guard} />
     </Sheet>
   );

@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { type CustomFood, useFoodCatalog } from "@/entities/food";
 import {
@@ -41,11 +40,9 @@ export function CustomFoodsScreen(): ReactNode {
         </View>
       )}
       {customFoods.length > 0 ? (
-        <FlashList
+        <FlatList
           data={customFoods}
           keyExtractor={food => food.id}
-          // By default a new first row would be added above the visible area.
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.padded}
           renderItem={({ item: food }) => <CustomFoodRow food={food} onDelete={() => setFoodToDelete(food)} />}
         />

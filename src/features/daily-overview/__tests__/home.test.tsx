@@ -47,7 +47,7 @@ describe("with meals today", () => {
   it("lists them newest first", async () => {
     await launchWithMeals(...["09:00", "12:00", "07:00"].map(clockTime => ({ localTime: `${TODAY}T${clockTime}` })));
 
-    expect(screen.getAllByText(/[AP]M$/).map(text => text.props.children)).toEqual([
+    expect(screen.getAllByText(/[AP]M$/).map(text => text.props.children.replace(/\s/g, " "))).toEqual([
       "Lunch · 12:00 PM",
       "Breakfast · 9:00 AM",
       "Breakfast · 7:00 AM",

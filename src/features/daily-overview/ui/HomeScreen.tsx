@@ -10,7 +10,6 @@ import {
   AppText,
   Button,
   FILL_ROW,
-  FILL_ROW_FIRST,
   IconButton,
   Row,
   Screen,
@@ -58,16 +57,16 @@ export function HomeScreen(): ReactNode {
       <ScreenFooter>
         <Row>
           <Button
+            isCollapsible
             variant="secondary"
             icon="calendar-outline"
             label={t("history.title")}
-            style={FILL_ROW}
             onPress={() => router.navigate("/history")}
           />
           <Button
             icon="add"
             label={t("editor.newTitle")}
-            style={FILL_ROW_FIRST}
+            style={FILL_ROW}
             onPress={() => router.navigate("/log-meal")}
           />
         </Row>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { type DiaryDay, type Meal, MealRow, useDiary } from "@/entities/meal";
-import { AnimatedListItem, Button, EmptyState, Section } from "@/shared/ui";
+import { AnimatedListItem, Button, Card, KeyPoint, Section } from "@/shared/ui";
 
 export function TodayMeals({ meals, week }: { meals: Meal[]; week: DiaryDay[] }): ReactNode {
   const { t } = useTranslation();
@@ -14,19 +14,20 @@ export function TodayMeals({ meals, week }: { meals: Meal[]; week: DiaryDay[] })
     // The week is checked first because listing the days visits every storage key.
     const hasEarlierMeals = week.some(day => day.meals.length > 0) || diary.listDays().length > 0;
     return (
-      <EmptyState
-        icon="restaurant-outline"
-        title={t("home.emptyTitle")}
-        body={t(hasEarlierMeals ? "home.emptyBody" : "home.firstMealBody")}
-      >
+      <Card>
+        <KeyPoint
+          icon="restaurant-outline"
+          title={t("home.emptyTitle")}
+          body={t(hasEarlierMeals ? "home.emptyBody" : "home.firstMealBody")}
+        />
         <Button
           isCompact
-          variant="secondary"
+          variant="tinted"
           icon="add"
           label={t("editor.newTitle")}
           onPress={() => router.navigate("/log-meal")}
         />
-      </EmptyState>
+      </Card>
     );
   }
 

@@ -10,12 +10,9 @@ const POINTS = [
   { key: "privacy", icon: "lock-closed-outline" },
 ] as const;
 
-/** Below this height the logo moves beside the name, so that the points are visible without scrolling. */
-const MIN_STACKED_LOGO_HEIGHT = 700;
-
 export function DisclaimerContent(): ReactNode {
   const { t } = useTranslation();
-  const isShort = useScaledViewport().height < MIN_STACKED_LOGO_HEIGHT;
+  const { isShort } = useScaledViewport();
   return (
     <ScrollContent style={isShort ? styles.shortContent : styles.content}>
       <View style={styles.introduction}>

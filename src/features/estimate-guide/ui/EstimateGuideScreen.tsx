@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import {
   BandChip,
@@ -13,18 +12,7 @@ import {
   DEFAULT_GI,
   MEAL_THRESHOLDS,
 } from "@/entities/meal";
-import {
-  AppText,
-  Card,
-  KeyPoint,
-  Row,
-  Screen,
-  ScreenHeader,
-  ScrollContent,
-  Section,
-  Separator,
-  spacing,
-} from "@/shared/ui";
+import { AppText, Card, KeyPoint, PageScreen, Row, Section, Separator } from "@/shared/ui";
 
 /** Round numbers that stand for no particular food. */
 const EXAMPLE = { carbs: 30, gi: 50 };
@@ -40,7 +28,7 @@ function ScaleCard({ scale, thresholds }: { scale: "meal" | "day"; thresholds: B
   const { t } = useTranslation();
   return (
     <Card>
-      <BandScale scale={scale} />
+      <BandScale isLegend scale={scale} />
       {BANDS.map(band => (
         <Row key={band} isSpread>
           <BandChip band={band} />
@@ -56,42 +44,35 @@ export function EstimateGuideScreen(): ReactNode {
   const { band, glycemicLoad } = calculateMealTotals([calculateNutrients(EXAMPLE.carbs, 0, EXAMPLE.gi)]);
 
   return (
-    <Screen>
-      <ScreenHeader title={t("estimates.title")} />
-      <ScrollContent style={styles.content}>
-        <AppText>{t("estimates.introduction")}</AppText>
-        <Section icon="calculator-outline" title={t("estimates.formulaTitle")}>
-          <Card>
-            <AppText weight="semibold">{t("estimates.formula")}</AppText>
-            <Separator />
-            <AppText size="label" color="secondaryText">
-              {t("estimates.example", EXAMPLE)}
-            </AppText>
-            <Row isSpread>
-              <AppText size="title" weight="bold">{`${EXAMPLE.gi} × ${EXAMPLE.carbs} ÷ 100`}</AppText>
-              <BandChip band={band} glycemicLoad={glycemicLoad} />
-            </Row>
-          </Card>
-        </Section>
-        <Section icon="restaurant-outline" title={t("estimates.mealScale")} caption={t("nutrient.loadEstimate")}>
-          <ScaleCard scale="meal" thresholds={MEAL_THRESHOLDS} />
-        </Section>
-        <Section icon="calendar-outline" title={t("estimates.dayScale")} caption={t("nutrient.loadEstimate")}>
-          <ScaleCard scale="day" thresholds={DAY_THRESHOLDS} />
-        </Section>
-        {CAVEATS.map(({ key, icon }) => (
-          <KeyPoint
-            key={key}
-            icon={icon}
-            title={t(`estimates.caveat.${key}.title`)}
-            body={t(`estimates.caveat.${key}.body`, { gi: DEFAULT_GI })}
-          />
-        ))}
-      </ScrollContent>
-    </Screen>
+    <PageScreen title={t("estimates.title")}>
+      <AppText>{t("estimates.introduction")}</AppText>
+      <Section icon="calculator-outline" title={t("estimates.formulaTitle")}>
+        <Card>
+          <AppText weight="semibold">{t("estimates.formula")}</AppText>
+          <Separator />
+          <AppText size="label" color="secondaryText">
+            {t("estimates.example", EXAMPLE)}
+          </AppText>
+          <Row isSpread>
+            <AppText size="title" weight="bold">{`${EXAMPLE.gi} × ${EXAMPLE.carbs} ÷ 100`}</AppText>
+            <BandChip band={band} glycemicLoad={glycemicLoad} />
+          </Row>
+        </Card>
+      </Section>
+      <Section icon="restaurant-outline" title={t("estimates.mealScale")} caption={t("nutrient.loadEstimate")}>
+        <ScaleCard scale="meal" thresholds={MEAL_THRESHOLDS} />
+      </Section>
+      <Section icon="calendar-outline" title={t("estimates.dayScale")} caption={t("nutrient.loadEstimate")}>
+        <ScaleCard scale="day" thresholds={DAY_THRESHOLDS} />
+      </Section>
+      {CAVEATS.map(({ key, icon }) => (
+        <KeyPoint
+          key={key}
+          icon={icon}
+          title={t(`estimates.caveat.${key}.title`)}
+          body={t(`estimates.caveat.${key}.body`, { gi: DEFAULT_GI })}
+        />
+      ))}
+    </PageScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.xl, paddingBottom: spacing.xxl },
-});

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
+import { useFoodCatalog } from "@/entities/food";
 import { getFoodKey, type ItemValues, MAX_ITEM_COUNT, useDraft } from "@/entities/meal";
+import { truncateName } from "@/shared/lib/text";
 import { Button, EmptyState, ScrollContent, Section, spacing, useShowToast } from "@/shared/ui";
 
 import { type FoodSection, useFoodSections } from "../model/useFoodSections";
@@ -24,7 +25,8 @@ export function FoodList({ query, onAdd }: { query: string; onAdd: (item: ItemVa
   const { t } = useTranslation();
   const showToast = useShowToast();
   const isMealFull = useDraft(draft => draft.items.length >= MAX_ITEM_COUNT);
-  const list = useRef<FlashListRef<ListRow>>(null);
+  const hasTableFoods = useFoodCatalog().getTableFoods().length > 0;
+  const list = useRef<FlatList<ListRow>>(null);
   const sections = useFoodSections(query);
   const rows = sections.flatMap<ListRow>(section => [section.name, ...section.items]);
 
@@ -37,7 +39,6 @@ export function FoodList({ query, onAdd }: { query: string; onAdd: (item: ItemVa
       showToast(t("validation.mealFull", { max: MAX_ITEM_COUNT }), "error");
       return;
     }
-    Keyboard.dismiss();
     router.navigate({ pathname, params });
   }
 
@@ -53,7 +54,7 @@ export function FoodList({ query, onAdd }: { query: string; onAdd: (item: ItemVa
       isCompact
       variant={rows.length > 0 ? "secondary" : "primary"}
       icon="create-outline"
-      label={query ? t("search.enterNameManually", { name: query }) : t("search.enterManually")}
+      label={query ? t("search.enterNameManually", { name: truncateName(query) }) : t("search.enterManually")}
       onPress={() => openSheet("/manual-item", { name: query })}
     />
   );
@@ -61,7 +62,11 @@ export function FoodList({ query, onAdd }: { query: string; onAdd: (item: ItemVa
   if (rows.length === 0) {
     return (
       <ScrollContent>
-        <EmptyState icon="search" title={t("search.noMatch")} body={t("search.noMatchBody")}>
+        <EmptyState
+          icon="search"
+          title={t("search.noMatch")}
+          body={t(hasTableFoods ? "search.noMatchBody" : "search.unreadableTableBody")}
+        >
           {manualButton}
         </EmptyState>
       </ScrollContent>
@@ -69,16 +74,14 @@ export function FoodList({ query, onAdd }: { query: string; onAdd: (item: ItemVa
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={rows}
-      extraData={query}
       keyExtractor={row => (typeof row === "string" ? row : getFoodKey(row))}
-      getItemType={row => typeof row}
+      // Each keystroke replaces the rows, so few are rendered beyond the visible ones.
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // By default the list would follow the former first row to its new position.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: row }) =>
         typeof row === "string" ? (
           <View style={styles.heading}>

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { findLiteralMatch } from "@/entities/food";
 import { BandChip, calculateMealTotals, type ItemValues, useItemText } from "@/entities/meal";
 import { formatAmount } from "@/shared/lib/numbers";
+import { joinDetails } from "@/shared/lib/text";
 import {
   AppText,
   defineStyleSheet,
@@ -46,7 +47,7 @@ export function FoodRow({ item, query, onOpen, onAdd }: FoodRowProps): ReactNode
   const { band } = calculateMealTotals([item]);
   const isCustom = item.sourceType === "custom";
   const weight = item.portion && item.grams !== null ? ` (${formatAmount(item.grams)}\u00A0g)` : "";
-  const details = `${formatServing(item)}${weight} · ${formatCarbs(item.carbsG)}`;
+  const details = joinDetails([formatServing(item) + weight, formatCarbs(item.carbsG)]);
   const label = [name, isCustom && t("search.mine"), details, t("search.bandEstimate", { band: t(`band.${band}`) })];
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput } from "react-native";
 
 import { type ItemValues, useItemText, usePutItem } from "@/entities/meal";
+import { truncateName } from "@/shared/lib/text";
 import {
   Icon,
   IconButton,
@@ -34,7 +35,7 @@ export function FoodSearchScreen(): ReactNode {
   const handleAdd = useSingleTap((item: ItemValues) => {
     if (!putItem(item)) return;
     playSelectionHaptic();
-    showToast(t("search.added", { name: formatItemName(item) }));
+    showToast(t("search.added", { name: truncateName(formatItemName(item)) }));
     if (query !== "") clearQuery();
   });
 

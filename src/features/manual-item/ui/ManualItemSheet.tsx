@@ -62,13 +62,13 @@ export function ManualItemSheet({ initialName, itemId }: ManualItemSheetProps): 
   return (
     <Sheet
       title={t(changedItem ? "manualItem.changeTitle" : "editor.addManually")}
+      summary={<TypedLoadPreview values={loadValues} />}
       footer={
         <Button label={t(changedItem ? "common.update" : "common.add")} disabled={!values} onPress={handleSubmit} />
       }
     >
       <NutritionFields form={form} defaultGi={DEFAULT_GI} />
       <SwitchRow label={t("manualItem.saveAsCustom")} isOn={savesCustomFood} onChange={setSavesCustomFood} />
-      <TypedLoadPreview values={loadValues} />
       <DiscardDialog guard={guard} />
     </Sheet>
   );

@@ -4,17 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { DeleteMealButton, useMeal } from "@/entities/meal";
 import { useCloseScreen } from "@/shared/lib/navigation";
-import {
-  Button,
-  FILL_ROW,
-  FILL_ROW_FIRST,
-  NotFoundScreen,
-  Row,
-  Screen,
-  ScreenFooter,
-  ScreenHeader,
-  TextButton,
-} from "@/shared/ui";
+import { Button, FILL_ROW, NotFoundScreen, Row, Screen, ScreenFooter, ScreenHeader, TextButton } from "@/shared/ui";
 
 import { MealOverview } from "./MealOverview";
 
@@ -39,11 +29,11 @@ export function MealDetailScreen({ mealId }: { mealId: string }): ReactNode {
       <MealOverview meal={meal} />
       <ScreenFooter>
         <Row>
-          <DeleteMealButton mealId={mealId} closeScreen={closeScreen} style={FILL_ROW} />
+          <DeleteMealButton isCollapsible mealId={mealId} closeScreen={closeScreen} />
           <Button
             icon="repeat"
             label={t("meal.logAgain")}
-            style={FILL_ROW_FIRST}
+            style={FILL_ROW}
             onPress={() => router.navigate({ pathname: "/log-meal", params: { repeatMealId: mealId } })}
           />
         </Row>

@@ -14,6 +14,7 @@ import {
   TotalsRow,
 } from "@/entities/meal";
 import { useDateFormats } from "@/shared/lib/i18n";
+import { joinDetails } from "@/shared/lib/text";
 import { AppText, Card, Icon, Row, ScrollContent, Section, Separator, spacing, Touchable } from "@/shared/ui";
 
 export function MealOverview({ meal }: { meal: Meal }): ReactNode {
@@ -35,10 +36,9 @@ export function MealOverview({ meal }: { meal: Meal }): ReactNode {
         <Row isSpread>
           <View style={styles.occasion}>
             <Icon name={ICON_BY_MEAL_TYPE[meal.mealType]} size={18} color="secondaryText" />
-            <AppText
-              size="label"
-              color="secondaryText"
-            >{`${formatFullDay(meal.localDay)} · ${formatClockTime(meal.eatenAt)}`}</AppText>
+            <AppText size="label" color="secondaryText">
+              {joinDetails([formatFullDay(meal.localDay), formatClockTime(meal.eatenAt)])}
+            </AppText>
           </View>
           <BandChip band={meal.band} />
         </Row>

@@ -29,10 +29,6 @@ import { PhotoField } from "./PhotoField";
 import { RecentFoods } from "./RecentFoods";
 import { SaveMealButton } from "./SaveMealButton";
 
-/** Scaled window heights below which the footer would crowd out the form. */
-const MIN_HEIGHT_FOR_PINNED_SCALE = 700;
-const MIN_HEIGHT_FOR_PINNED_SUMMARY = 540;
-
 interface MealEditorProps {
   initialDraft: MealDraft;
   mode: "new" | "edit";
@@ -47,9 +43,8 @@ export function MealEditor({ initialDraft, mode, onStartOver }: MealEditorProps)
   const isPhotoPending = photoSources.isPending;
   const guard = useEditorGuard(form, initialDraft, { isRestored: onStartOver !== undefined, isPhotoPending });
 
-  const { height } = useScaledViewport();
+  const { isShort, canPinSummary } = useScaledViewport();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
-  const isSummaryPinned = height >= MIN_HEIGHT_FOR_PINNED_SUMMARY;
 
   return (
     <Screen>
@@ -63,7 +58,7 @@ export function MealEditor({ initialDraft, mode, onStartOver }: MealEditorProps)
           <DateTimeField form={form} savedEatenAt={mode === "edit" ? initialDraft.eatenAt : undefined} />
         </View>
         <DraftItems />
-        {!isSummaryPinned && (
+        {!canPinSummary && (
           <Card>
             <DraftSummary hasScale />
           </Card>
@@ -76,7 +71,7 @@ export function MealEditor({ initialDraft, mode, onStartOver }: MealEditorProps)
         {mode === "edit" && <DeleteMealButton mealId={initialDraft.mealId} closeScreen={guard.commitAndClose} />}
       </ScrollContent>
       <ScreenFooter>
-        {isSummaryPinned && !isKeyboardVisible && <DraftSummary hasScale={height >= MIN_HEIGHT_FOR_PINNED_SCALE} />}
+        {canPinSummary && !isKeyboardVisible && <DraftSummary hasScale={!isShort} />}
         <SaveMealButton form={form} isPhotoPending={isPhotoPending} closeScreen={guard.commitAndClose} />
       </ScreenFooter>
       <DiscardDialog guard={guard} />

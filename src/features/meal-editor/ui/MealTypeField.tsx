@@ -1,19 +1,16 @@
 import { useStore } from "@tanstack/react-form";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { ICON_BY_MEAL_TYPE, MEAL_TYPE_OPTIONS, resolveMealType } from "@/entities/meal";
-import { Chip, Row, spacing } from "@/shared/ui";
+import { Chip, Row, spacing, useScaledViewport } from "@/shared/ui";
 
 import type { MealForm } from "../model/useMealForm";
 
-/** On a narrower window, the selected chip's icon would push the last chip onto a second line. */
-const MIN_WIDTH_FOR_ICON = 360;
-
 export function MealTypeField({ form }: { form: MealForm }): ReactNode {
   const { t } = useTranslation();
-  const hasRoomForIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
+  const { isCompact, isNarrow } = useScaledViewport();
   const selectedType = useStore(form.store, state => resolveMealType(state.values));
 
   return (
@@ -23,9 +20,9 @@ export function MealTypeField({ form }: { form: MealForm }): ReactNode {
           key={mealType}
           role="radio"
           label={t(`mealType.${mealType}`)}
-          icon={hasRoomForIcon && mealType === selectedType ? ICON_BY_MEAL_TYPE[mealType] : undefined}
+          icon={!isCompact && mealType === selectedType ? ICON_BY_MEAL_TYPE[mealType] : undefined}
           isSelected={mealType === selectedType}
-          style={styles.chip}
+          style={[styles.chip, isNarrow && styles.halfWidth]}
           onPress={() => form.setFieldValue("mealType", mealType)}
         />
       ))}
@@ -34,5 +31,6 @@ export function MealTypeField({ form }: { form: MealForm }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  halfWidth: { minWidth: "40%" },
   chip: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

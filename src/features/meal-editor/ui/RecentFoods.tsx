@@ -1,13 +1,19 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useFoodCatalog } from "@/entities/food";
-import { getFoodKey, useDraft, useItemText, usePutItem, useRecentItems } from "@/entities/meal";
+import { getFoodKey, type ItemValues, useDraft, useItemText, usePutItem, useRecentItems } from "@/entities/meal";
 import { Chip, Section, spacing, useScaledViewport } from "@/shared/ui";
 
 const MAX_CHIP_COUNT = 15;
 const MAX_CHIP_WIDTH = 280;
+
+/** Alternates `items` between two rows, so that more of the newest are visible without scrolling. */
+function splitIntoRows(items: ItemValues[]): ItemValues[][] {
+  if (items.length <= 2) return [items];
+  return [0, 1].map(rowIndex => items.filter((_, index) => index % 2 === rowIndex));
+}
 
 export function RecentFoods(): ReactNode {
   const { t } = useTranslation();
@@ -16,6 +22,23 @@ export function RecentFoods(): ReactNode {
   const putItem = usePutItem();
   const recentItems = useRecentItems(useFoodCatalog(), MAX_CHIP_COUNT);
   const addedFoodKeys = useDraft(draft => draft.items).map(getFoodKey);
+
+  function renderChip(item: ItemValues): ReactNode {
+    const isAdded = addedFoodKeys.includes(getFoodKey(item));
+    return (
+      <Chip
+        key={getFoodKey(item)}
+        icon={isAdded ? "checkmark" : "add"}
+        label={formatItemName(item)}
+        detail={formatServing(item)}
+        aria-label={`${t("search.addFood", { name: formatItemName(item) })}, ${formatServing(item)}`}
+        isSelected={isAdded}
+        disabled={isAdded}
+        style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}
+        onPress={() => putItem(item)}
+      />
+    );
+  }
 
   if (recentItems.length === 0) return null;
 
@@ -28,22 +51,11 @@ export function RecentFoods(): ReactNode {
         style={styles.scrollView}
         contentContainerStyle={styles.chips}
       >
-        {recentItems.map(item => {
-          const isAdded = addedFoodKeys.includes(getFoodKey(item));
-          return (
-            <Chip
-              key={getFoodKey(item)}
-              icon={isAdded ? "checkmark" : "add"}
-              label={formatItemName(item)}
-              detail={formatServing(item)}
-              aria-label={`${t("search.addFood", { name: formatItemName(item) })}, ${formatServing(item)}`}
-              isSelected={isAdded}
-              disabled={isAdded}
-              style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}
-              onPress={() => putItem(item)}
-            />
-          );
-        })}
+        {splitIntoRows(recentItems).map((row, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {row.map(renderChip)}
+          </View>
+        ))}
       </ScrollView>
     </Section>
   );
@@ -51,5 +63,6 @@ export function RecentFoods(): ReactNode {
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { flexDirection: "row", gap: spacing.sm },
+  chips: { flexDirection: "column", gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -3,13 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { type Band, BandChip, BANDS } from "@/entities/meal";
-import { AppText, radius, Row, spacing, useColors } from "@/shared/ui";
+import { AppText, radius, Row, Separator, spacing, useColors } from "@/shared/ui";
 
 export function BandCounts({ mealCounts }: { mealCounts: Record<Band, number> }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <>
+      <Separator />
       <Row isSpread>
         <AppText size="caption" color="secondaryText">
           {t("history.mealsByBand")}

@@ -6,6 +6,7 @@ import { BandChip, MealRow, UnreadableNotice, useDay, useItemText } from "@/enti
 import type { LocalDay } from "@/shared/lib/dates";
 import { useDateFormats } from "@/shared/lib/i18n";
 import { formatLoad } from "@/shared/lib/numbers";
+import { joinDetails } from "@/shared/lib/text";
 import { AppText, Row, Separator, spacing } from "@/shared/ui";
 
 export function DayGroup({ localDay }: { localDay: LocalDay }): ReactNode {
@@ -33,7 +34,7 @@ export function DayGroup({ localDay }: { localDay: LocalDay }): ReactNode {
           {day.band && <BandChip band={day.band} label={t(`dayBand.${day.band}`)} />}
         </Row>
         <AppText size="caption" color="secondaryText" style={styles.totals}>
-          {totals.join(" · ")}
+          {joinDetails(totals)}
         </AppText>
       </View>
       <Separator />

@@ -3,12 +3,14 @@ import { router } from "expo-router";
 import { type ReactNode, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDiary } from "@/entities/meal";
 import type { LocalDay } from "@/shared/lib/dates";
 import { useDateFormats } from "@/shared/lib/i18n";
 import { Button, EmptyState, Screen, ScreenHeader, ScrollContent, spacing, useShowToast } from "@/shared/ui";
 
+import { useListedDays } from "../model/useListedDays";
 import { DayGroup } from "./DayGroup";
 import { WeekCard } from "./WeekCard";
 
@@ -16,11 +18,13 @@ export function HistoryScreen({ initialDay }: { initialDay?: LocalDay }): ReactN
   const { t } = useTranslation();
   const { formatFullDay } = useDateFormats();
   const showToast = useShowToast();
+  const insets = useSafeAreaInsets();
   const diary = useDiary();
   const list = useRef<FlashListRef<LocalDay>>(null);
   // The list holds only dates; each group reads its own meals when it scrolls into view.
-  const days = useMemo(() => diary.listDays(), [diary]);
-  const oldestDay = days.at(-1);
+  const loggedDays = useMemo(() => diary.listDays(), [diary]);
+  const days = useListedDays(loggedDays);
+  const oldestDay = loggedDays.at(-1);
 
   function scrollToDay(localDay: LocalDay, animated: boolean): void {
     const index = days.indexOf(localDay);
@@ -29,7 +33,7 @@ export function HistoryScreen({ initialDay }: { initialDay?: LocalDay }): ReactN
   }
 
   return (
-    <Screen>
+    <Screen reachesBottomEdge={oldestDay !== undefined}>
       <ScreenHeader title={t("history.title")} />
       {oldestDay ? (
         <FlashList
@@ -46,7 +50,7 @@ export function HistoryScreen({ initialDay }: { initialDay?: LocalDay }): ReactN
           }
           // By default the list would shift when the week card changes height.
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + spacing.xl }}
           onLoad={() => initialDay && scrollToDay(initialDay, false)}
         />
       ) : (
@@ -61,5 +65,5 @@ export function HistoryScreen({ initialDay }: { initialDay?: LocalDay }): ReactN
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

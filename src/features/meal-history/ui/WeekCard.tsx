@@ -68,34 +68,37 @@ export function WeekCard({ initialDay, oldestDay, onPressDay }: WeekCardProps): 
           onPress={() => selectWeek(weeksBack - 1)}
         />
       </View>
-      <Row>
-        <Statistic label={t("nutrient.totalCarbs")} value={formatAmount(totalCarbsG)} unit="g" style={FILL_ROW} />
-        <Statistic
-          label={t("history.dailyAverage", { count: loggedDayCount })}
-          value={formatAmount(averageCarbsG)}
-          unit="g"
-          style={FILL_ROW}
-        />
-      </Row>
+      {loggedDayCount > 0 ? (
+        <Row>
+          <Statistic label={t("nutrient.totalCarbs")} value={formatAmount(totalCarbsG)} unit="g" style={FILL_ROW} />
+          <Statistic
+            label={t("history.dailyAverage", { count: loggedDayCount })}
+            value={formatAmount(averageCarbsG)}
+            unit="g"
+            style={FILL_ROW}
+          />
+        </Row>
+      ) : (
+        <AppText color="secondaryText" align="center" style={styles.emptyMessage}>
+          {t("history.emptyWeek")}
+        </AppText>
+      )}
       <Separator />
       <View>
         <AppText size="caption" color="secondaryText">
           {t("chart.caption")}
         </AppText>
-        <WeekChart days={days} background="surface" onPressDay={onPressDay} />
+        <View style={styles.chart}>
+          <WeekChart days={days} background="surface" onPressDay={onPressDay} />
+        </View>
       </View>
-      <Separator />
-      {loggedDayCount > 0 ? (
-        <BandCounts mealCounts={mealCounts} />
-      ) : (
-        <AppText size="label" color="secondaryText" align="center">
-          {t("history.emptyWeek")}
-        </AppText>
-      )}
+      {loggedDayCount > 0 && <BandCounts mealCounts={mealCounts} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  emptyMessage: { paddingVertical: spacing.sm },
+  chart: { marginHorizontal: -spacing.sm },
   switcher: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", margin: -spacing.sm },
 });

@@ -38,6 +38,12 @@ export function PickerLayout({ title, giText, sourceText, item, changedItem, chi
   return (
     <Sheet
       title={title}
+      summary={
+        <LoadPreview
+          label={t("serving.mealEstimate")}
+          totals={item ? calculateMealTotals([...otherItems, item]) : null}
+        />
+      }
       footer={<Button label={t(changedItem ? "common.update" : "common.add")} disabled={!item} onPress={submitItem} />}
     >
       <AppText size="label" color="secondaryText">
@@ -45,10 +51,6 @@ export function PickerLayout({ title, giText, sourceText, item, changedItem, chi
       </AppText>
       {children}
       <TotalsRow variant="tiles" totals={item ? calculateMealTotals([item]) : null} />
-      <LoadPreview
-        label={t("serving.mealEstimate")}
-        totals={item ? calculateMealTotals([...otherItems, item]) : null}
-      />
       <AppText size="caption" color="secondaryText">
         {sourceText}
       </AppText>

@@ -43,5 +43,5 @@ const useStyleSheet = defineStyleSheet(colors => ({
     borderRadius: radius.pill,
     backgroundColor: colors.accentTint,
   },
-  text: { gap: spacing.xs, maxWidth: "100%" },
+  text: { gap: spacing.xs, maxWidth: "100%", marginBottom: spacing.md },
 }));

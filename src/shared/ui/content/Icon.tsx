@@ -1,9 +1,12 @@
 import { Ionicons, type IoniconsIconName } from "@react-native-vector-icons/ionicons";
 import type { ReactNode } from "react";
 
-import { type ColorName, useColors } from "../theme";
+import { type ColorName, useColors, useScaledViewport } from "../theme";
 
 export type IconName = IoniconsIconName;
+
+/** Icons grow with the text only as far as their fixed frames allow. */
+const MAX_ICON_SCALE = 1.4;
 
 interface IconProps {
   name: IconName;
@@ -14,5 +17,6 @@ interface IconProps {
 /** A decorative icon: screen readers skip it. */
 export function Icon({ name, size = 20, color = "text" }: IconProps): ReactNode {
   const colors = useColors();
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  const scale = Math.min(useScaledViewport().fontScale, MAX_ICON_SCALE);
+  return <Ionicons aria-hidden name={name} size={size * scale} color={colors[color]} />;
 }

@@ -7,7 +7,7 @@ interface StatisticProps {
   label: string;
   value: string;
   unit?: string;
-  size?: "title" | "display";
+  size?: "title" | "headline" | "display";
   style?: StyleProp<ViewStyle>;
 }
 

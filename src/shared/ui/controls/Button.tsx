@@ -3,12 +3,13 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "../content/AppText";
 import { Icon, type IconName } from "../content/Icon";
-import { radius, spacing, useColors } from "../theme";
+import { radius, spacing, useColors, useScaledViewport } from "../theme";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 const VARIANTS = {
   primary: { background: "accentFill", foreground: "accentLabel" },
   secondary: { background: "control", foreground: "text" },
+  tinted: { background: "accentTint", foreground: "accentText" },
   destructive: { background: "highTint", foreground: "highText" },
 } as const;
 
@@ -20,6 +21,8 @@ interface ButtonProps extends TouchableProps {
   variant?: keyof typeof VARIANTS;
   /** A smaller button for use inside a screen's content. */
   isCompact?: boolean;
+  /** Shows only the icon when large text would push a neighboring button onto a second line. */
+  isCollapsible?: boolean;
 }
 
 export function Button({
@@ -27,9 +30,11 @@ export function Button({
   icon,
   variant = "primary",
   isCompact = false,
+  isCollapsible = false,
   style,
   ...props
 }: ButtonProps): ReactNode {
+  const { isNarrow } = useScaledViewport();
   const colors = useColors();
   const { background, foreground } = props.disabled ? DISABLED : VARIANTS[variant];
   return (
@@ -39,9 +44,11 @@ export function Button({
       {...props}
     >
       {icon && <Icon name={icon} color={isCompact && foreground === "text" ? "accentText" : foreground} />}
-      <AppText size={isCompact ? "label" : "body"} weight="semibold" color={foreground} align="center">
-        {label}
-      </AppText>
+      {!(isCollapsible && isNarrow) && (
+        <AppText size={isCompact ? "label" : "body"} weight="semibold" color={foreground} align="center">
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

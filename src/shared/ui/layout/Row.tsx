@@ -16,9 +16,6 @@ export function Row({ isSpread = false, style, ...props }: RowProps): ReactNode 
 /** The style of a `Row` child that takes a share of the free width. */
 export const FILL_ROW = { flexGrow: 1, flexShrink: 1 };
 
-/** Takes nearly all the free width, so that a `FILL_ROW` sibling grows only on a line of its own. */
-export const FILL_ROW_FIRST = { flexGrow: 100, flexShrink: 1 };
-
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
   spread: { justifyContent: "space-between", rowGap: spacing.xs },

@@ -5,15 +5,18 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type ColorName, useColors } from "../theme";
 import { KeyboardSafeArea } from "./KeyboardSafeArea";
 
-export function Screen({
-  background = "background",
-  children,
-}: PropsWithChildren<{ background?: ColorName }>): ReactNode {
+type ScreenProps = PropsWithChildren<{
+  background?: ColorName;
+  /** Lets content scroll under the home bar. The content then pads the bottom inset itself. */
+  reachesBottomEdge?: boolean;
+}>;
+
+export function Screen({ background = "background", reachesBottomEdge = false, children }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardSafeArea style={{ backgroundColor: colors[background] }}>
-      <View style={[styles.content, { marginBottom: insets.bottom }]}>{children}</View>
+      <View style={[styles.content, !reachesBottomEdge && { marginBottom: insets.bottom }]}>{children}</View>
     </KeyboardSafeArea>
   );
 }

@@ -90,6 +90,8 @@ const useStyleSheet = defineStyleSheet(colors => ({
     paddingTop: spacing.xl,
     paddingBottom: spacing.lg,
     borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.track,
     backgroundColor: colors.sheet,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },

@@ -11,18 +11,24 @@ import { AppText } from "../content/AppText";
 import { IconButton } from "../controls/IconButton";
 import { KeyboardSafeArea } from "../layout/KeyboardSafeArea";
 import { ScrollContent } from "../layout/ScrollContent";
-import { defineStyleSheet, MOTION_DURATION_MS, radius, spacing } from "../theme";
+import { defineStyleSheet, MOTION_DURATION_MS, radius, spacing, useScaledViewport } from "../theme";
 
 const ENTER_DISTANCE = 240;
 const DISMISS_DISTANCE = 80;
 
-type SheetProps = PropsWithChildren<{ title: string; footer: ReactNode }>;
+type SheetProps = PropsWithChildren<{
+  title: string;
+  /** Pinned above `footer` where there is room, and otherwise the end of the content. */
+  summary?: ReactNode;
+  footer: ReactNode;
+}>;
 
 /** The body of a `transparentModal` route. The close button, a tap outside and a downward drag close the route. */
-export function Sheet({ title, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, summary, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyleSheet();
   const insets = useSafeAreaInsets();
+  const { canPinSummary } = useScaledViewport();
   const closeScreen = useCloseScreen();
 
   // Above the keyboard, a long title would leave no room for the focused input.
@@ -70,8 +76,14 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
             </View>
           </View>
         </GestureDetector>
-        <ScrollContent style={styles.content}>{children}</ScrollContent>
-        <View style={styles.footer}>{footer}</View>
+        <ScrollContent style={styles.content}>
+          {children}
+          {!canPinSummary && summary}
+        </ScrollContent>
+        <View style={styles.footer}>
+          {canPinSummary && summary}
+          {footer}
+        </View>
       </Animated.View>
     </KeyboardSafeArea>
   );
@@ -102,6 +114,12 @@ const useStyleSheet = defineStyleSheet(colors => ({
     paddingTop: spacing.xs,
   },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -7,7 +7,7 @@ import { FullWindowOverlay } from "react-native-screens";
 import { createRequiredContext } from "../../lib/createRequiredContext";
 import { AppText } from "../content/AppText";
 import { Icon } from "../content/Icon";
-import { defineStyleSheet, MIN_TOUCH_SIZE, MOTION_DURATION_MS, radius, spacing } from "../theme";
+import { defineStyleSheet, MOTION_DURATION_MS, radius, spacing } from "../theme";
 import { useAnnouncement } from "../useAnnouncement";
 
 const TONES = {
@@ -34,7 +34,7 @@ function ToastBanner({ message, tone }: ToastContent): ReactNode {
 
   const banner = (
     // At the top, where neither the keyboard nor a primary button can be.
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.container, { top: insets.top + spacing.xs }]}>
       <Animated.View entering={FadeInUp.duration(MOTION_DURATION_MS)} style={styles.banner}>
         <Icon name={TONES[tone].icon} color="background" />
         <AppText role="alert" size="label" weight="medium" color="background">
@@ -70,19 +70,17 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 const useStyleSheet = defineStyleSheet(colors => ({
   container: {
     position: "absolute",
-    left: MIN_TOUCH_SIZE,
-    right: MIN_TOUCH_SIZE,
-    alignItems: "center",
+    left: spacing.md,
+    right: spacing.md,
     pointerEvents: "none",
   },
   banner: {
-    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radius.xl,
+    borderRadius: radius.md,
     backgroundColor: colors.text,
   },
 }));

@@ -2,23 +2,31 @@ import { useWindowDimensions } from "react-native";
 
 import { MAX_FONT_SCALE } from "./metrics";
 
-/** Below this scaled width, text no longer fits in columns. */
-const MIN_COLUMN_LAYOUT_WIDTH = 280;
+const BREAKPOINTS = { compactWidth: 360, narrowWidth: 280, shortHeight: 700, pinnedSummaryHeight: 540 };
 
 interface ScaledViewport {
   fontScale: number;
-  /** The window height divided by `fontScale`: large text leaves as little room as a small phone. */
-  height: number;
+  /** Whether columns fit only with tighter spacing. */
+  isCompact: boolean;
   /** Whether rows must stack their columns. */
   isNarrow: boolean;
+  /** Whether decoration must give way to content. */
+  isShort: boolean;
+  /** Whether a summary fits above the primary button without crowding out the form. */
+  canPinSummary: boolean;
 }
 
+/** Measures the window in units of text size, because large text leaves as little room as a small phone. */
 export function useScaledViewport(): ScaledViewport {
   const dimensions = useWindowDimensions();
   const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
+  const width = dimensions.width / fontScale;
+  const height = dimensions.height / fontScale;
   return {
     fontScale,
-    height: dimensions.height / fontScale,
-    isNarrow: dimensions.width / fontScale < MIN_COLUMN_LAYOUT_WIDTH,
+    isCompact: width < BREAKPOINTS.compactWidth,
+    isNarrow: width < BREAKPOINTS.narrowWidth,
+    isShort: height < BREAKPOINTS.shortHeight,
+    canPinSummary: height >= BREAKPOINTS.pinnedSummaryHeight,
   };
 }

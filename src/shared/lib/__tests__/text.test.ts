@@ -1,4 +1,4 @@
-import { countCharacters } from "../countCharacters";
+import { countCharacters, truncateName } from "../text";
 
 describe("countCharacters", () => {
   it.each([
@@ -10,4 +10,12 @@ describe("countCharacters", () => {
   ])("counts the characters of %s", (_, text, expected) => {
     expect(countCharacters(text)).toBe(expected);
   });
+});
+
+it("keeps a name of 40 characters whole", () => {
+  expect(truncateName("밥".repeat(40))).toBe("밥".repeat(40));
+});
+
+it("shortens a longer name without splitting an emoji", () => {
+  expect(truncateName("🍚".repeat(41))).toBe(`${"🍚".repeat(40)}…`);
 });
