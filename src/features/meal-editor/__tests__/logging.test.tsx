@@ -96,6 +96,16 @@ describe("recent foods", () => {
     expect(screen.getByLabelText("Meals: 1")).toBeOnTheScreen();
     expect(screen.getByLabelText("Carbs: 62 g")).toBeOnTheScreen();
   });
+
+  it("add one item on a double tap", async () => {
+    const services = createRiceServices();
+    seedMeal(services);
+    await launchApp(services, { url: "/log-meal" });
+
+    await doubleTapControl("Add Toast, 1 serving");
+
+    expect(screen.getAllByLabelText("Remove Toast")).toHaveLength(1);
+  });
 });
 
 describe("the note", () => {

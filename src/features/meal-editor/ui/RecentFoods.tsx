@@ -3,7 +3,15 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { useFoodCatalog } from "@/entities/food";
-import { getFoodKey, type ItemValues, useDraft, useItemText, usePutItem, useRecentItems } from "@/entities/meal";
+import {
+  getFoodKey,
+  type ItemValues,
+  useDraft,
+  useDraftStore,
+  useItemText,
+  usePutItem,
+  useRecentItems,
+} from "@/entities/meal";
 import { Chip, Section, spacing, useScaledViewport } from "@/shared/ui";
 
 const MAX_CHIP_COUNT = 15;
@@ -15,16 +23,26 @@ function splitIntoRows(items: ItemValues[]): ItemValues[][] {
   return [0, 1].map(rowIndex => items.filter((_, index) => index % 2 === rowIndex));
 }
 
+function includesFood(items: ItemValues[], item: ItemValues): boolean {
+  return items.map(getFoodKey).includes(getFoodKey(item));
+}
+
 export function RecentFoods(): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useScaledViewport();
   const { formatItemName, formatServing } = useItemText();
+  const draftStore = useDraftStore();
   const putItem = usePutItem();
   const recentItems = useRecentItems(useFoodCatalog(), MAX_CHIP_COUNT);
-  const addedFoodKeys = useDraft(draft => draft.items).map(getFoodKey);
+  const draftItems = useDraft(draft => draft.items);
+
+  function addItem(item: ItemValues): void {
+    // The second tap of a double tap can arrive before the chip renders as disabled.
+    if (!includesFood(draftStore.getState().items, item)) putItem(item);
+  }
 
   function renderChip(item: ItemValues): ReactNode {
-    const isAdded = addedFoodKeys.includes(getFoodKey(item));
+    const isAdded = includesFood(draftItems, item);
     return (
       <Chip
         key={getFoodKey(item)}
@@ -35,7 +53,7 @@ export function RecentFoods(): ReactNode {
         isSelected={isAdded}
         disabled={isAdded}
         style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}
-        onPress={() => putItem(item)}
+        onPress={() => addItem(item)}
       />
     );
   }

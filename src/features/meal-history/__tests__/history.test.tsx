@@ -22,6 +22,10 @@ async function launchDailyHistory(dayCount, url = "/history") {
   await launchApp(services, { url });
 }
 
+async function logRice() {
+  for (const name of ["Log meal", "Add from database", "Add Cooked white rice", "Done", "Save"]) await tapControl(name);
+}
+
 function getScrollOffset() {
   return jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall?.[0].y;
 }
@@ -29,10 +33,8 @@ function getScrollOffset() {
 describe("an empty diary", () => {
   it("shows the first meal after it is logged from History", async () => {
     await launchHistory({});
-    expect(getHeading("Your meals will appear here.")).toBeOnTheScreen();
 
-    for (const name of ["Log meal", "Add from database", "Add Cooked white rice", "Done", "Save"])
-      await tapControl(name);
+    await logRice();
 
     expect(getHeading("History")).toBeOnTheScreen();
     expect(getButton(/^Cooked white rice,/)).toBeOnTheScreen();
@@ -110,6 +112,47 @@ describe("going to a day", () => {
     await tapControl(/^Mon, Oct 5:/);
 
     expect(screen.getByText("No meals on Mon, Oct 5")).toBeOnTheScreen();
+  });
+});
+
+describe("after a day's only meal is deleted from Meal Detail", () => {
+  async function deleteOldestMeal() {
+    for (const name of [/^Toast,/, "Delete", "Delete meal"]) await tapControl(name);
+  }
+
+  beforeEach(async () => {
+    await launchHistory({ "2026-10-10": 20, "2026-10-05": 45 });
+    await deleteOldestMeal();
+  });
+
+  it("lists only the other day", () => {
+    expect(getHeading("Today")).toBeOnTheScreen();
+    expect(screen.queryByText("Mon, Oct 5")).toBeNull();
+  });
+
+  it("excludes the meal from the week summary", () => {
+    expect(screen.getByLabelText("Total carbs: 20 g")).toBeOnTheScreen();
+  });
+
+  it("says that the day has no meals when its bar is tapped", async () => {
+    await tapControl(/^Mon, Oct 5:/);
+
+    expect(screen.getByText("No meals on Mon, Oct 5")).toBeOnTheScreen();
+  });
+
+  describe("and then the diary's last meal", () => {
+    beforeEach(deleteOldestMeal);
+
+    it("shows the empty state", () => {
+      expect(getHeading("Your meals will appear here.")).toBeOnTheScreen();
+    });
+
+    it("lists the next logged meal", async () => {
+      await logRice();
+
+      expect(getHeading("History")).toBeOnTheScreen();
+      expect(getButton(/^Cooked white rice,/)).toBeOnTheScreen();
+    });
   });
 });
 

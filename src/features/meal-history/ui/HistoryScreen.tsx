@@ -23,13 +23,15 @@ export function HistoryScreen({ initialDay }: { initialDay?: LocalDay }): ReactN
   const list = useRef<FlashListRef<LocalDay>>(null);
   // The list holds only dates; each group reads its own meals when it scrolls into view.
   const loggedDays = useMemo(() => diary.listDays(), [diary]);
-  const days = useListedDays(loggedDays);
+  const listedDays = useListedDays(loggedDays);
   const oldestDay = loggedDays.at(-1);
 
   function scrollToDay(localDay: LocalDay, animated: boolean): void {
-    const index = days.indexOf(localDay);
-    if (index === -1) showToast(t("history.noMealsOnDay", { day: formatFullDay(localDay) }), "info");
-    else void list.current?.scrollToIndex({ index, animated });
+    if (loggedDays.includes(localDay)) {
+      void list.current?.scrollToIndex({ index: listedDays.indexOf(localDay), animated });
+    } else {
+      showToast(t("history.noMealsOnDay", { day: formatFullDay(localDay) }), "info");
+    }
   }
 
   return (
@@ -38,7 +40,7 @@ export function HistoryScreen({ initialDay }: { initialDay?: LocalDay }): ReactN
       {oldestDay ? (
         <FlashList
           ref={list}
-          data={days}
+          data={listedDays}
           keyExtractor={localDay => localDay}
           renderItem={({ item: localDay }) => <DayGroup localDay={localDay} />}
           ListHeaderComponent={
