@@ -30,7 +30,7 @@ function PlaceholderAd(): ReactNode {
 
 export const placeholderAdBanner: AdBanner = { render: () => <PlaceholderAd /> };
 
-/** Stands for a vendor that is offline, slow or has no ad to serve. */
+/** Simulates a vendor that is offline, slow or has no ad to serve. */
 export const emptyAdBanner: AdBanner = { render: () => null };
 
 const styles = StyleSheet.create({

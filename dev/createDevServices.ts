@@ -13,8 +13,8 @@ import { SCENARIOS } from "./scenarios";
 
 /** Reads the comma-separated names in `?scenario=` in a browser, or else in EXPO_PUBLIC_SCENARIO. */
 function listScenarioNames(): string[] {
-  const fromAddress = Platform.OS === "web" ? new URLSearchParams(location.search).get("scenario") : null;
-  return (fromAddress ?? process.env.EXPO_PUBLIC_SCENARIO ?? "").split(",");
+  const queryParameter = Platform.OS === "web" ? new URLSearchParams(location.search).get("scenario") : null;
+  return (queryParameter ?? process.env.EXPO_PUBLIC_SCENARIO ?? "").split(",");
 }
 
 export async function createDevServices(): Promise<Services> {

@@ -16,7 +16,7 @@ function scaleTextProps(props: TextProps, fontScale: number): TextProps {
 }
 
 /**
- * Applies a phone's text size setting, which react-native-web lacks. Call it before the first render. It honours
+ * Applies a phone's text size setting, which react-native-web lacks. Call it before the first render. It honors
  * `allowFontScaling` and `maxFontSizeMultiplier`; text with `adjustsFontSizeToFit` is truncated instead of shrunk.
  */
 export function emulateFontScale(fontScale: number): void {

@@ -19,7 +19,7 @@ const SHEET_OPTIONS = {
 
 const FULL_SCREEN_OPTIONS = { presentation: "fullScreenModal", animation: "fade" } as const;
 
-// Without this, the splash screen gives way to a blank frame before the first screen renders.
+// Without this, the splash screen hides before the first screen renders, which shows a blank frame.
 void SplashScreen.preventAutoHideAsync();
 
 export function RootStack(): ReactNode {

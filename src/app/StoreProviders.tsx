@@ -19,7 +19,7 @@ export function StoreProviders({ children }: PropsWithChildren): ReactNode {
   useEffect(() => stores.deleteOrphanedPhotos(), [stores]);
 
   function deleteAllData(): void {
-    // Photos go first: if that throws, the diary is still there from which to try again.
+    // Photos are deleted first: if that throws, the records are intact and the user can retry.
     services.photoStorage.deleteAllPhotos();
     services.keyValueStorage.erase();
     setStores(createStores(services));

@@ -4,7 +4,7 @@ export interface MemoryPhotoStorage extends PhotoStorage {
   documentDirectory: string;
   photoUris: Set<string>;
   temporaryUris: Set<string>;
-  /** Stands for the camera or the library picker writing a file to the cache. */
+  /** Simulates the camera or the library picker writing a file to the cache. */
   createTemporaryFile: () => string;
 }
 

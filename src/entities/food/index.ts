@@ -1,5 +1,5 @@
 export { listCommonFoods } from "./model/commonFoods";
-export { type CustomFood, makeSearchable } from "./model/customFood";
+export { addSearchFields, type CustomFood } from "./model/customFood";
 export type { Food } from "./model/food";
 export type { NutritionValues } from "./model/nutritionInput";
 export { getSourceTable, SOURCE_TABLES } from "./model/sourceTable";

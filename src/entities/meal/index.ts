@@ -15,7 +15,7 @@ export {
 export {
   type ItemValues,
   type Meal,
-  MEAL_TYPE_OPTIONS,
+  MEAL_TYPE_VALUES,
   type MealDetails,
   type MealDraft,
   type MealItem,

@@ -7,7 +7,7 @@ export interface KeyValueStorage {
   /** Throws when the write fails. Does nothing when `key` is missing. */
   remove: (key: string) => void;
   getAllKeys: () => string[];
-  /** Removes every key and leaves no readable remains on disk. */
+  /** Removes every key and leaves no readable data on disk. */
   erase: () => void;
 }
 

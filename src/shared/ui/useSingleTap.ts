@@ -2,7 +2,7 @@ import { useRef } from "react";
 
 import { DOUBLE_TAP_INTERVAL_MS } from "./theme";
 
-/** Ignores the second tap of a double tap, which would land on whichever row has moved under the finger. */
+/** Ignores the second tap of a double tap, which would press the row that has moved to the same position. */
 export function useSingleTap<Value>(handleTap: (value: Value) => void): (value: Value) => void {
   const lastTapTime = useRef(-Infinity);
 

@@ -15,8 +15,8 @@ export const customFoodSchema = z.object({
 
 export type CustomFood = z.infer<typeof customFoodSchema>;
 
-/** Adds the fields that search needs. The user's own food ranks as a staple. */
-export function makeSearchable(food: CustomFood): CustomFood & SearchableFood {
+/** A custom food ranks as a staple. */
+export function addSearchFields(food: CustomFood): CustomFood & SearchableFood {
   return {
     ...food,
     searchKeys: buildSearchKeys([food.name], []),

@@ -2,7 +2,7 @@ import type { Portion } from "@/shared/lib/serving/portion";
 
 import type { SearchKeys } from "../search";
 
-/** Whether `gi` was measured on this food or borrowed from a similar one. */
+/** Whether `gi` was measured on this food or on a similar one. */
 type GiBasis = "same" | "similar";
 
 /** One row of the bundled table, assets/data/foods.json. */

@@ -64,7 +64,7 @@ function getEndingMinimumTier(ending: string): MatchTier {
     : "headWord";
 }
 
-/** Returns groups of subqueries, best first: `compound` as two words, then ever shorter endings, then beginnings. */
+/** Returns groups of subqueries, best first: `compound` as two words, then its endings, then its beginnings. */
 function listCompoundSubqueries(compound: string): Subquery[][] {
   const splitIndexes = Array.from({ length: compound.length - 1 }, (_, index) => index + 1);
   const wordPairs = splitIndexes.map(index => [compound.slice(0, index), compound.slice(index)]);

@@ -1,3 +1,4 @@
+import type { Language } from "@/shared/lib/i18n/language";
 import type { Match, MatchTier } from "./matching";
 import { KEY_BOUNDARY, type SearchableFood } from "./searchKeys";
 
@@ -20,15 +21,15 @@ const TIER_SCORES: Record<MatchTier, number> = {
 
 const LOCAL_COMMONNESS_WEIGHT = 10;
 const FOREIGN_COMMONNESS_WEIGHT = 1;
-/** Exceeds any difference in popularity, so a logged food leads the foods that match equally well. */
+/** Exceeds any difference in popularity, so a logged food ranks first among equal matches. */
 const LOGGED_BONUS = 65;
 const REWRITE_PENALTY = 10;
 /** A row does not show aliases, so "ban" should not put Sausage ("banger") above Banana bread. */
 const PARTIAL_ALIAS_PENALTY = 25;
 
 export interface RankingOptions {
-  /** Selects whose eating habits count: the US for "en", Korea for "ko". */
-  language: "en" | "ko";
+  /** Selects the main commonness field: `commonnessUs` for "en", `commonnessKr` for "ko". */
+  language: Language;
   loggedFoodIds: ReadonlySet<string>;
   limit: number;
 }
@@ -37,7 +38,7 @@ export function isTierAtLeast(tier: MatchTier, minimumTier: MatchTier): boolean 
   return TIER_SCORES[tier] >= TIER_SCORES[minimumTier];
 }
 
-function calculatePopularity(food: SearchableFood, language: RankingOptions["language"]): number {
+function calculatePopularity(food: SearchableFood, language: Language): number {
   // `reportCount` and `commonnessUs` would favor American foods among equally common Korean ones.
   if (language === "ko") return food.commonnessKr * LOCAL_COMMONNESS_WEIGHT;
   const commonness = food.commonnessUs * LOCAL_COMMONNESS_WEIGHT + food.commonnessKr * FOREIGN_COMMONNESS_WEIGHT;
@@ -55,7 +56,7 @@ function calculateScore(match: Match<SearchableFood>, options: RankingOptions): 
 }
 
 /** The first key of `initials` is the Korean name, and the first key of `words` the English one. */
-function getNameLength({ searchKeys }: SearchableFood, language: RankingOptions["language"]): number {
+function getNameLength({ searchKeys }: SearchableFood, language: Language): number {
   return (language === "ko" ? searchKeys.initials : searchKeys.words).indexOf(KEY_BOUNDARY, 1);
 }
 

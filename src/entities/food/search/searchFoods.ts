@@ -24,7 +24,7 @@ function hasTierAtLeast(matches: Match<SearchableFood>[], minimumTier: MatchTier
   return matches.some(({ tier }) => isTierAtLeast(tier, minimumTier));
 }
 
-/** Reads `typedWords` ever more loosely, and stops at the first step that gives a good match. */
+/** Tries `typedWords` unchanged and then each fallback, and stops at the first step that gives a good match. */
 function findMatches<T extends SearchableFood>(
   foods: readonly T[],
   typedWords: string[],
@@ -45,7 +45,7 @@ function findMatches<T extends SearchableFood>(
 
 /**
  * Returns up to `options.limit` of `foods` that match `query` in either language, best first.
- * A query in Hangul is ranked by Korean eating habits whatever `options.language` is.
+ * A query in Hangul is ranked by `commonnessKr` whatever `options.language` is.
  */
 export function searchFoods<T extends SearchableFood>(
   foods: readonly T[],

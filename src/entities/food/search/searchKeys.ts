@@ -34,7 +34,8 @@ function joinKeys(keys: string[]): string {
   return ["", ...new Set(keys.filter(Boolean)), ""].join(KEY_BOUNDARY);
 }
 
-function removeQualifier(name: string): string {
+/** Removes the parts of `name` in parentheses or after a comma. */
+function removeNameDetails(name: string): string {
   return name.replace(/\(.*?\)|,.*/g, "");
 }
 
@@ -48,7 +49,7 @@ export function buildSearchKeys(names: string[], aliases: string[]): SearchKeys 
   const nameKeys = names.map(splitWords);
   const aliasKeys = aliases.map(splitWords);
   const keys = [...nameKeys, ...aliasKeys];
-  const headWords = names.flatMap(name => findHeadWord(splitWords(removeQualifier(name))) ?? []);
+  const headWords = names.flatMap(name => findHeadWord(splitWords(removeNameDetails(name))) ?? []);
   return {
     words: joinKeys(keys.map(words => ` ${words.join(" ")} `)),
     keystrokes: joinKeys([

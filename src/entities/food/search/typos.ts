@@ -82,7 +82,7 @@ export function matchWithTypo<T extends SearchableFood>(foods: readonly T[], wor
   return words.filter(word => CORRECTABLE_WORD.test(word)).flatMap(word => matchCorrectedWord(foods, words, word));
 }
 
-/** Matches what `words` become when their last jamo is a step toward another one: 부디 on the way to 부대. */
+/** Matches `words` with their last jamo replaced by each of its Cheonjiin successors: 부디 matches 부대. */
 export function matchCheonjiinState<T extends SearchableFood>(foods: readonly T[], words: string[]): Match<T>[] {
   const successors = listCheonjiinSuccessors(convertToKeystrokes(words.join(" ")));
   return successors.flatMap(keystrokes => matchFoods(foods, convertToSyllables(keystrokes).split(" "), 1));

@@ -19,11 +19,11 @@ interface NutritionFieldProps extends TextFieldProps {
 
 function NutritionField({ form, name, nextInput, blankHint, ...props }: NutritionFieldProps): ReactNode {
   const { t } = useTranslation();
-  const validate = ({ value }: { value: string }): NutritionError | undefined =>
+  const validateField = ({ value }: { value: string }): NutritionError | undefined =>
     nutritionSchema.shape[name].safeParse(value).error?.issues[0]?.message as NutritionError | undefined;
 
   return (
-    <form.Field name={name} validators={{ onMount: validate, onChange: validate }}>
+    <form.Field name={name} validators={{ onMount: validateField, onChange: validateField }}>
       {({ state: { value, meta }, handleChange, handleBlur }) => {
         const [error] = meta.errors;
         const isMissing = error === "nameRequired" || error === "numberRequired";

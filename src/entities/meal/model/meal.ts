@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { BANDS } from "./band";
 
-export const MEAL_TYPE_OPTIONS = ["breakfast", "lunch", "dinner", "snack"] as const;
+export const MEAL_TYPE_VALUES = ["breakfast", "lunch", "dinner", "snack"] as const;
 
 const amountSchema = z.number().nonnegative();
 const timestampSchema = z.iso.datetime({ offset: true });
@@ -36,7 +36,7 @@ export const mealSchema = z.object({
   id: z.string(),
   localDay: z.iso.date(),
   eatenAt: timestampSchema,
-  mealType: z.enum(MEAL_TYPE_OPTIONS),
+  mealType: z.enum(MEAL_TYPE_VALUES),
   note: z.string().nullable(),
   photoUri: z.string().nullable(),
   totalCarbsG: amountSchema,
@@ -52,14 +52,14 @@ export const mealSchema = z.object({
 export const mealDraftSchema = z.object({
   mealId: z.string(),
   /** Null until the user picks a type; until then the type follows `eatenAt`. */
-  mealType: z.enum(MEAL_TYPE_OPTIONS).nullable(),
+  mealType: z.enum(MEAL_TYPE_VALUES).nullable(),
   eatenAt: timestampSchema,
   note: z.string(),
   photoUri: z.string().nullable(),
   items: z.array(mealItemSchema),
 });
 
-export type MealType = (typeof MEAL_TYPE_OPTIONS)[number];
+export type MealType = (typeof MEAL_TYPE_VALUES)[number];
 export type ItemValues = z.infer<typeof itemValuesSchema>;
 export type MealItem = z.infer<typeof mealItemSchema>;
 export type Meal = z.infer<typeof mealSchema>;

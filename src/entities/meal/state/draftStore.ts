@@ -24,7 +24,7 @@ export interface DraftState extends DraftContent {
   /** Ends the draft, saved or discarded. Its photo is deleted unless a saved meal uses it. */
   closeDraft: () => void;
   readSnapshot: () => MealDraft | undefined;
-  /** Stores a new meal so that it survives the end of the app. Does nothing for an edit. */
+  /** Stores a new meal so that it can be restored after a restart. Does nothing for an edit. */
   writeSnapshot: (details: MealDetails) => void;
   /** Returns false, and adds nothing, when the meal is full. */
   addItem: (values: ItemValues) => boolean;

@@ -22,7 +22,7 @@ export function removeStaleSnapshot(records: RecordStore, mealId: string): void 
   if (records.read(SNAPSHOT_KEY, mealDraftSchema).value?.mealId === mealId) records.remove(SNAPSHOT_KEY);
 }
 
-/** Stores `draft`, or removes the snapshot when `draft` holds nothing worth restoring. */
+/** Stores `draft`, or removes the snapshot when `draft` has no item, photo or note. */
 export function writeDraftSnapshot(records: RecordStore, draft: MealDraft): void {
   const isBlank = draft.items.length === 0 && draft.photoUri === null && draft.note.trim() === "";
   if (isBlank) removeDraftSnapshot(records);

@@ -11,8 +11,8 @@ const TRACKED_PHOTOS_KEY = "trackedPhotos";
 const photoUrisSchema = z.array(z.string());
 
 /**
- * Keeps a stored list of the photo files that may belong to no meal. A file joins it before it is created or loses its
- * meal, so start-up finds what a crash left behind without listing years of photos.
+ * Keeps a stored list of the photo files that may belong to no meal. A file is added before it is created or
+ * detached from its meal, so start-up finds the files orphaned by a crash without listing the photo directory.
  */
 export interface PhotoTracker {
   /** Throws when the list cannot be written. */

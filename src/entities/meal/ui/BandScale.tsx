@@ -29,7 +29,7 @@ export function BandScale({ scale, glycemicLoad, isLegend = false }: BandScalePr
   const { thresholds, maxLoad } = SCALES[scale];
   const { lowMax, highMin } = thresholds;
   const widths = { low: lowMax, medium: highMin - lowMax, high: maxLoad - highMin };
-  const toPercent = (load: number): `${number}%` => `${(100 * load) / maxLoad}%`;
+  const getLoadWidth = (load: number): `${number}%` => `${(100 * load) / maxLoad}%`;
   const activeBand = glycemicLoad === undefined ? null : getLoadBand(glycemicLoad, thresholds);
 
   const targetPercent = Math.min(Math.max((100 * (glycemicLoad ?? 0)) / maxLoad, 2), 98);
@@ -40,7 +40,7 @@ export function BandScale({ scale, glycemicLoad, isLegend = false }: BandScalePr
     <View aria-hidden>
       <View style={styles.track}>
         {BANDS.map(band => (
-          <View key={band} style={{ width: toPercent(widths[band]) }}>
+          <View key={band} style={{ width: getLoadWidth(widths[band]) }}>
             <View
               style={[
                 styles.segment,
@@ -52,16 +52,16 @@ export function BandScale({ scale, glycemicLoad, isLegend = false }: BandScalePr
         ))}
         {activeBand && <Animated.View style={[styles.marker, markerStyle]} />}
       </View>
-      {/* Each label is as wide as the medium band and centred on its threshold. */}
+      {/* Each label is as wide as the medium band and centered on its threshold. */}
       <View style={styles.labels}>
-        <View style={{ width: toPercent(lowMax - widths.medium / 2) }} />
+        <View style={{ width: getLoadWidth(lowMax - widths.medium / 2) }} />
         {[lowMax, highMin].map(threshold => (
           <AppText
             key={threshold}
             size="caption"
             color="secondaryText"
             align="center"
-            style={{ width: toPercent(widths.medium) }}
+            style={{ width: getLoadWidth(widths.medium) }}
           >
             {threshold}
           </AppText>

@@ -23,12 +23,12 @@ export function MealRow({ meal }: { meal: Meal }): ReactNode {
 
   const [firstName, ...otherNames] = meal.items.map(formatItemName);
   const otherItemsText = otherNames.length > 0 ? `\u00A0+\u00A0${otherNames.length}` : "";
-  const occasion = joinDetails([t(`mealType.${meal.mealType}`), formatClockTime(meal.eatenAt)]);
+  const typeAndTime = joinDetails([t(`mealType.${meal.mealType}`), formatClockTime(meal.eatenAt)]);
   const loadText = t("meal.loadWithBand", { load: formatLoad(meal.glycemicLoad), band: t(`band.${meal.band}`) });
 
   return (
     <Touchable
-      aria-label={[`${firstName}${otherItemsText}`, occasion, formatCarbs(meal.totalCarbsG), loadText].join(", ")}
+      aria-label={[`${firstName}${otherItemsText}`, typeAndTime, formatCarbs(meal.totalCarbsG), loadText].join(", ")}
       style={styles.row}
       onPress={() => router.navigate(`/meal/${meal.id}`)}
     >
@@ -48,7 +48,7 @@ export function MealRow({ meal }: { meal: Meal }): ReactNode {
             </AppText>
           </AppText>
           <AppText size="label" color="secondaryText">
-            {occasion}
+            {typeAndTime}
           </AppText>
         </View>
         <View style={[styles.figures, isNarrow && styles.stackedFigures]}>

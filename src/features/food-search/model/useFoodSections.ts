@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { listCommonFoods, makeSearchable, searchFoods, useFoodCatalog } from "@/entities/food";
+import { addSearchFields, listCommonFoods, searchFoods, useFoodCatalog } from "@/entities/food";
 import { createDefaultItem, type ItemValues, useDiary, useRecentItems } from "@/entities/meal";
 import { useLanguage } from "@/shared/lib/i18n";
 
@@ -21,7 +21,7 @@ export function useFoodSections(query: string): FoodSection[] {
   const recentItems = useRecentItems(catalog, MAX_RECENT_COUNT);
 
   const foods = useMemo(
-    () => [...catalog.listCustomFoods().customFoods.map(makeSearchable), ...catalog.getTableFoods()],
+    () => [...catalog.listCustomFoods().customFoods.map(addSearchFields), ...catalog.getTableFoods()],
     [catalog],
   );
   const loggedFoodIds = useMemo(() => new Set(diary.readRecentItems().flatMap(item => item.foodId ?? [])), [diary]);

@@ -34,7 +34,7 @@ export function MealOverview({ meal }: { meal: Meal }): ReactNode {
       )}
       <View style={styles.totals}>
         <Row isSpread>
-          <View style={styles.occasion}>
+          <View style={styles.typeAndTime}>
             <Icon name={ICON_BY_MEAL_TYPE[meal.mealType]} size={18} color="secondaryText" />
             <AppText size="label" color="secondaryText">
               {joinDetails([formatFullDay(meal.localDay), formatClockTime(meal.eatenAt)])}
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   photoButton: { marginHorizontal: -spacing.lg },
   photo: { width: "100%", aspectRatio: 3 / 2 },
   totals: { gap: spacing.md, marginBottom: spacing.sm },
-  occasion: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: spacing.sm },
+  typeAndTime: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: spacing.sm },
 });

@@ -24,9 +24,9 @@ export function DateTimeField({ form, savedEatenAt }: DateTimeFieldProps): React
   const { DateTimePicker } = useServices();
   const [pickerMode, setPickerMode] = useState<DateTimePickerProps["mode"] | null>(null);
 
-  const validate = ({ value }: { value: Timestamp }): string | undefined =>
+  const validateTime = ({ value }: { value: Timestamp }): string | undefined =>
     value !== savedEatenAt && isInFuture(value) ? t("validation.futureTime") : undefined;
-  const field = useField({ form, name: "eatenAt", validators: { onMount: validate, onChange: validate } });
+  const field = useField({ form, name: "eatenAt", validators: { onMount: validateTime, onChange: validateTime } });
   const eatenAt = field.state.value;
   const [error] = field.state.meta.errors;
 

@@ -53,7 +53,7 @@ export function MealEditor({ initialDraft, mode, onStartOver }: MealEditorProps)
         {onStartOver && (
           <Notice message={t("editor.restored")} action={{ label: t("editor.startOver"), onPress: onStartOver }} />
         )}
-        <View style={styles.occasion}>
+        <View style={styles.typeAndTime}>
           <MealTypeField form={form} />
           <DateTimeField form={form} savedEatenAt={mode === "edit" ? initialDraft.eatenAt : undefined} />
         </View>
@@ -80,5 +80,5 @@ export function MealEditor({ initialDraft, mode, onStartOver }: MealEditorProps)
 }
 
 const styles = StyleSheet.create({
-  occasion: { gap: spacing.sm },
+  typeAndTime: { gap: spacing.sm },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { ICON_BY_MEAL_TYPE, MEAL_TYPE_OPTIONS, resolveMealType } from "@/entities/meal";
+import { ICON_BY_MEAL_TYPE, MEAL_TYPE_VALUES, resolveMealType } from "@/entities/meal";
 import { Chip, Row, spacing, useScaledViewport } from "@/shared/ui";
 
 import type { MealForm } from "../model/useMealForm";
@@ -15,7 +15,7 @@ export function MealTypeField({ form }: { form: MealForm }): ReactNode {
 
   return (
     <Row role="radiogroup" aria-label={t("editor.mealType")}>
-      {MEAL_TYPE_OPTIONS.map(mealType => (
+      {MEAL_TYPE_VALUES.map(mealType => (
         <Chip
           key={mealType}
           role="radio"

@@ -11,14 +11,14 @@ export function NewMealScreen({ repeatMealId }: { repeatMealId?: string }): Reac
   const diary = useDiary();
   const draftStore = useDraftStore();
 
-  const [{ initialDraft, isRestored }, setStart] = useState(() => {
+  const [{ initialDraft, isRestored }, setEditorState] = useState(() => {
     const repeatedMeal = repeatMealId ? diary.findMeal(repeatMealId) : undefined;
     const snapshot = repeatedMeal ? undefined : draftStore.getState().readSnapshot();
     return { initialDraft: snapshot ?? createNewDraft(createId, repeatedMeal), isRestored: snapshot !== undefined };
   });
 
   function resetDraft(): void {
-    setStart({ initialDraft: createNewDraft(createId), isRestored: false });
+    setEditorState({ initialDraft: createNewDraft(createId), isRestored: false });
   }
 
   return (

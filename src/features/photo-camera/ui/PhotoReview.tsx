@@ -9,7 +9,7 @@ import { runBestEffort } from "@/shared/lib/storage";
 import { useServices } from "@/shared/services";
 import { Button, FILL_ROW, Row, spacing } from "@/shared/ui";
 
-/** Owns the file `temporaryUri`: it hands the file to the draft, or deletes it on a retake or on closing. */
+/** Owns the file `temporaryUri`: it passes the file to the draft, or deletes it on a retake or on closing. */
 export function PhotoReview({ temporaryUri, onRetake }: { temporaryUri: string; onRetake: () => void }): ReactNode {
   const { t } = useTranslation();
   const { photoStorage } = useServices();

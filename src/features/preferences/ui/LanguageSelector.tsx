@@ -12,17 +12,17 @@ import {
   MOTION_DURATION_MS,
   playSelectionHaptic,
   spacing,
+  useAttemptWrite,
   useColors,
-  useShowToast,
 } from "@/shared/ui";
 
 export function LanguageSelector(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const showToast = useShowToast();
+  const attemptWrite = useAttemptWrite();
   const prefersReducedMotion = useReducedMotion();
   const { settings, setLanguage } = usePreferences();
-  // The selector keeps its own selection, so after a failed write a new key puts it back.
+  // The selector keeps its own selection, so after a failed write a new `key` resets it.
   const [failureCount, setFailureCount] = useState(0);
 
   const options = LANGUAGE_PREFERENCES.map(value => {
@@ -49,12 +49,8 @@ export function LanguageSelector(): ReactNode {
 
   function selectLanguage(language: LanguagePreference): void {
     playSelectionHaptic();
-    try {
-      setLanguage(language);
-    } catch {
-      showToast(t("common.writeFailed"), "error");
-      setFailureCount(failureCount + 1);
-    }
+    const isStored = attemptWrite(() => setLanguage(language));
+    if (!isStored) setFailureCount(failureCount + 1);
   }
 
   return (

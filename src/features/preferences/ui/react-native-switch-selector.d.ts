@@ -1,9 +1,9 @@
 declare module "react-native-switch-selector" {
   import type { ReactNode } from "react";
-  import type { TextStyle, TouchableOpacityProps, ViewStyle } from "react-native";
+  import type { TouchableOpacityProps, ViewStyle } from "react-native";
 
   interface SwitchSelectorProps<Value> {
-    options: { value: Value; label?: string; customIcon?: ReactNode; accessibilityLabel: string }[];
+    options: { value: Value; customIcon?: ReactNode; accessibilityLabel: string }[];
     /** The index of the option selected at first. */
     initial: number;
     onPress: (value: Value) => void;
@@ -12,7 +12,6 @@ declare module "react-native-switch-selector" {
     animationDuration?: number;
     backgroundColor?: string;
     buttonColor?: string;
-    textStyle?: TextStyle;
     textContainerStyle?: ViewStyle;
     selectedTextContainerStyle?: ViewStyle;
     touchableProps?: TouchableOpacityProps;

@@ -49,8 +49,8 @@ export function stepQuantity(text: string, direction: "up" | "down"): string {
   const { value: quantity } = parseQuantity(text);
   if (!quantity) return "1";
   const value = getQuantityValue(quantity);
-  const higher = value < 2 ? Math.floor(value * 2 + 1) / 2 : Math.floor(value + 1);
-  const lower = value <= 2 ? Math.ceil(value * 2 - 1) / 2 : Math.ceil(value - 1);
-  const nextValue = direction === "up" ? higher : lower;
+  const higherValue = value < 2 ? Math.floor(value * 2 + 1) / 2 : Math.floor(value + 1);
+  const lowerValue = value <= 2 ? Math.ceil(value * 2 - 1) / 2 : Math.ceil(value - 1);
+  const nextValue = direction === "up" ? higherValue : lowerValue;
   return nextValue > 0 ? formatQuantity({ numerator: nextValue, denominator: 1 }) : text;
 }

@@ -12,7 +12,7 @@ export interface DiscardGuard {
   commitAndClose: (options: CloseOptions) => void;
 }
 
-/** Holds back the header button, Android Back and the iOS swipe while `hasChanges`, until the user confirms. */
+/** Blocks the header button, Android Back and the iOS swipe while `hasChanges`, until the user confirms. */
 export function useDiscardGuard(hasChanges: boolean, onLeave?: () => void): DiscardGuard {
   const navigation = useNavigation();
   const route = useRoute();

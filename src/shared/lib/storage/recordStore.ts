@@ -16,7 +16,7 @@ export interface RecordStore {
   readText: (key: string) => string | undefined;
   write: (key: string, value: unknown) => void;
   remove: (key: string) => void;
-  /** Returns the rest of each key that starts with `prefix`. Visits every key, so start-up does not call it. */
+  /** Returns the rest of each key that starts with `prefix`. Visits every key, so its cost grows with the diary. */
   listIds: (prefix: string) => string[];
 }
 

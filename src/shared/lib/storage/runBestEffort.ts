@@ -1,4 +1,4 @@
-/** Runs housekeeping whose failure loses no saved data, and so must not fail the operation that it follows. */
+/** Runs a `task` whose failure loses no saved data, and so must not fail the operation that it follows. */
 export function runBestEffort(task: () => void): void {
   try {
     task();

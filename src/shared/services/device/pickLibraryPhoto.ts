@@ -4,7 +4,7 @@ import type { LibraryResult } from "../types";
 
 let isPickerOpen = false;
 
-/** The system picker hands over one photo without access to the whole library, so nothing is requested up front. */
+/** The system picker returns one photo without access to the whole library, so no permission is requested. */
 export async function pickLibraryPhoto(): Promise<LibraryResult> {
   // On iOS a second launch, as from a double tap, releases the first picker's delegate and leaves it unresponsive.
   if (isPickerOpen) return { status: "cancelled" };

@@ -25,7 +25,7 @@ export function ScrollContent({ style, children }: PropsWithChildren<{ style?: S
   const viewport = useRef({ offset: 0, height: 0 });
 
   const revealFocusedInput = useCallback(() => {
-    if (!contentView.current) return;
+    if (!contentView.current || viewport.current.height === 0) return;
     focusedInput.current?.measureLayout(contentView.current, (_left, top, _width, height) => {
       const offset = Math.min(top, top + height + MESSAGE_HEIGHT * fontScale - viewport.current.height);
       if (offset > viewport.current.offset) scrollView.current?.scrollTo({ y: offset, animated: false });
@@ -35,7 +35,7 @@ export function ScrollContent({ style, children }: PropsWithChildren<{ style?: S
   const reportFocusedInput = useCallback(
     (input: TextInput | null) => {
       focusedInput.current = input;
-      if (viewport.current.height > 0) revealFocusedInput();
+      revealFocusedInput();
     },
     [revealFocusedInput],
   );
@@ -53,7 +53,7 @@ export function ScrollContent({ style, children }: PropsWithChildren<{ style?: S
         viewport.current.height = event.nativeEvent.layout.height;
         revealFocusedInput();
       }}
-      onContentSizeChange={() => reportFocusedInput(focusedInput.current)}
+      onContentSizeChange={revealFocusedInput}
     >
       <View ref={contentView} collapsable={false} style={[styles.content, style]}>
         <FocusedInputContext value={reportFocusedInput}>{children}</FocusedInputContext>

@@ -10,9 +10,9 @@ interface ScaledViewport {
   isCompact: boolean;
   /** Whether rows must stack their columns. */
   isNarrow: boolean;
-  /** Whether decoration must give way to content. */
+  /** Whether decorative elements must shrink or be hidden. */
   isShort: boolean;
-  /** Whether a summary fits above the primary button without crowding out the form. */
+  /** Whether a summary fits above the primary button and leaves enough height for the form. */
   canPinSummary: boolean;
 }
 

@@ -6,7 +6,7 @@ import { createMemoryStorage } from "@test/fakes/memoryStorage";
 
 import { searchFoods } from "../../search";
 import { createCatalogStore } from "../catalogStore";
-import { makeSearchable } from "../customFood";
+import { addSearchFields } from "../customFood";
 
 const BUN_VALUES = { name: "Homemade bun", carbsG: 40, kcal: 210, gi: null };
 
@@ -88,7 +88,7 @@ describe("custom foods", () => {
   });
 
   it("makes a saved food searchable by name", () => {
-    const food = makeSearchable(createTestContext().catalog.saveCustomFood(BUN_VALUES));
+    const food = addSearchFields(createTestContext().catalog.saveCustomFood(BUN_VALUES));
     const options = { language: "en", loggedFoodIds: new Set(), limit: 10 };
 
     expect(searchFoods([RICE_FIXTURE, food], "bun", options).foods).toEqual([food]);

@@ -18,7 +18,7 @@ const ZERO_BAR_HEIGHT = 4;
 interface ChartBarProps {
   day: DiaryDay;
   height: number;
-  /** The colour behind the chart, which masks a grid line behind the value. */
+  /** The color behind the chart, which masks a grid line behind the value. */
   background: ColorName;
   onPress: () => void;
 }

@@ -30,9 +30,9 @@ export function WeekChart({ days, background, onPressDay }: WeekChartProps): Rea
         <View
           key={threshold}
           aria-hidden
-          style={[styles.mark, { top: PLOT_HEIGHT - getHeight(threshold) - CHART_LABEL_HEIGHT / 2 }]}
+          style={[styles.threshold, { top: PLOT_HEIGHT - getHeight(threshold) - CHART_LABEL_HEIGHT / 2 }]}
         >
-          <View style={styles.markLine}>
+          <View style={styles.thresholdLine}>
             <Svg width="100%" height={2}>
               <Line x2="100%" y1={1} y2={1} stroke={colors.track} strokeDasharray="3 3" />
             </Svg>
@@ -42,7 +42,7 @@ export function WeekChart({ days, background, onPressDay }: WeekChartProps): Rea
             color="secondaryText"
             align="right"
             maxFontSizeMultiplier={CHART_FONT_SCALE}
-            style={styles.markLabel}
+            style={styles.thresholdLabel}
           >
             {threshold}
           </AppText>
@@ -76,7 +76,7 @@ export function WeekChart({ days, background, onPressDay }: WeekChartProps): Rea
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.sm },
-  mark: {
+  threshold: {
     position: "absolute",
     left: 0,
     right: 0,
@@ -84,8 +84,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
   },
-  markLine: { flex: 1 },
-  markLabel: { width: AXIS_WIDTH },
+  thresholdLine: { flex: 1 },
+  thresholdLabel: { width: AXIS_WIDTH },
   bars: { flexDirection: "row", marginRight: AXIS_WIDTH },
   legend: { justifyContent: "center", columnGap: spacing.lg },
   legendItem: { flexDirection: "row", alignItems: "center", gap: spacing.xs },

@@ -7,7 +7,7 @@ const MAX_BAR_HEIGHT = 92;
 
 export const PLOT_HEIGHT = MAX_BAR_HEIGHT + CHART_LABEL_HEIGHT;
 
-/** The axis always shows both band marks, and stops growing before their labels would collide. */
+/** The axis always shows both thresholds, and stops growing before their labels would overlap. */
 const AXIS_LOAD_RANGE = { min: 140, max: 240 };
 
 /** Returns the function that converts a load to a height, for a chart of `loads`. */
