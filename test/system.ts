@@ -1,7 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { useLocales } from "expo-localization";
 import { AppState, DeviceEventEmitter, Platform } from "react-native";
 
 import { advanceTime } from "./app";
+
+export function setSystemLanguages(languageCodes) {
+  jest.mocked(useLocales).mockReturnValue(languageCodes.map(languageCode => ({ languageCode })));
+}
 
 /** Brings the app back to the foreground, by calling each AppState listener that is still subscribed. */
 export async function resumeApp() {

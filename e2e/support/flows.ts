@@ -15,10 +15,15 @@ export function getRiceRows(app: AppPage): Locator {
   return app.page.getByRole("button", { name: new RegExp(`^${RICE_NAMES[app.language]},`) });
 }
 
-export async function startFirstMeal(app: AppPage, scenarios: string[] = []): Promise<void> {
-  await app.openPreview(scenarios);
+/** Goes from the first-launch disclaimer to the editor. */
+export async function openFirstEditor(app: AppPage): Promise<void> {
   await app.tapButton("disclaimer.accept");
   await app.tapButton("editor.newTitle");
+}
+
+export async function startFirstMeal(app: AppPage, scenarios: string[] = []): Promise<void> {
+  await app.openPreview(scenarios);
+  await openFirstEditor(app);
 }
 
 export async function searchFoods(app: AppPage, query: string): Promise<void> {

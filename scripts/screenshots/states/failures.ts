@@ -1,12 +1,6 @@
-import { pickLibraryPhoto, RICE_NAMES, searchFoods } from "../../../e2e/support/flows";
-import type { AppPage } from "../../../e2e/support/AppPage";
+import { openFirstEditor, pickLibraryPhoto, RICE_NAMES, searchFoods } from "../../../e2e/support/flows";
 import { scrollToCenter } from "./scroll";
 import type { Sequence } from "./sequence";
-
-async function openEditor(app: AppPage): Promise<void> {
-  await app.tapButton("disclaimer.accept");
-  await app.tapButton("editor.newTitle");
-}
 
 export const FAILURE_SEQUENCES: Sequence[] = [
   {
@@ -14,7 +8,7 @@ export const FAILURE_SEQUENCES: Sequence[] = [
     scenarios: ["camera-denied", "library-denied", "unreadable-table"],
     states: {
       "editor-camera-denied": async app => {
-        await openEditor(app);
+        await openFirstEditor(app);
         await app.tapButton("photo.camera");
         await scrollToCenter(app.getText("photo.cameraDenied"));
       },
@@ -31,7 +25,7 @@ export const FAILURE_SEQUENCES: Sequence[] = [
     scenarios: ["photo-pending", "camera-starting"],
     states: {
       "editor-photo-processing": async app => {
-        await openEditor(app);
+        await openFirstEditor(app);
         await pickLibraryPhoto(app);
         await scrollToCenter(app.getText("photo.processing"));
       },
@@ -46,7 +40,7 @@ export const FAILURE_SEQUENCES: Sequence[] = [
     scenarios: ["photo-fails", "camera-unavailable"],
     states: {
       "editor-photo-failed": async app => {
-        await openEditor(app);
+        await openFirstEditor(app);
         await pickLibraryPhoto(app);
         await scrollToCenter(app.getText("photo.failed"));
       },

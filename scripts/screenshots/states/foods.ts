@@ -1,4 +1,4 @@
-import { fillNutrition, getRiceRows, RICE_NAMES, searchFoods } from "../../../e2e/support/flows";
+import { fillNutrition, getRiceRows, openFirstEditor, RICE_NAMES, searchFoods } from "../../../e2e/support/flows";
 import { scrollToEnd } from "./scroll";
 import type { Sequence } from "./sequence";
 
@@ -12,8 +12,7 @@ export const FOOD_SEQUENCES: Sequence[] = [
     scenarios: [],
     states: {
       "search-common": async app => {
-        await app.tapButton("disclaimer.accept");
-        await app.tapButton("editor.newTitle");
+        await openFirstEditor(app);
         await app.tapButton("editor.addFromDatabase");
       },
       "search-results": app => searchFoods(app, RICE_QUERIES[app.language]),

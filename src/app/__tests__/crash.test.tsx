@@ -24,7 +24,7 @@ describe("a screen that throws on every render", () => {
     expect(getHeading("Something went wrong")).toBeOnTheScreen();
   });
 
-  it("leads Home with nothing to go back to", async () => {
+  it("opens Home as the only route in the stack", async () => {
     await launchApp(seedCrashingMeal().services);
     await tapControl("History");
 
@@ -34,7 +34,7 @@ describe("a screen that throws on every render", () => {
     expect(router.canGoBack()).toBe(false);
   });
 
-  it("leads Home when the app was launched by a link to it", async () => {
+  it("opens Home when the app was launched by a link to it", async () => {
     const { services, meal } = seedCrashingMeal();
     await launchApp(services, { url: `/meal/${meal.id}` });
 

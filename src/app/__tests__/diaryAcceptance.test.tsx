@@ -21,7 +21,7 @@ describe("history grouping", () => {
     expect(headings.map(heading => heading.props.children)).toEqual(["Today", "Yesterday", "Mon, Oct 5"]);
   });
 
-  it("heads each day with the sum of its meals", () => {
+  it("shows the sum of each day's meals in its header", () => {
     expect(screen.getByText("50.6 g carbs · 200 kcal · load estimate 25.3")).toBeOnTheScreen();
     expect(screen.getByText("40 g carbs · 100 kcal · load estimate 20.0")).toBeOnTheScreen();
     expect(screen.getByText("10 g carbs · 100 kcal · load estimate 5.0")).toBeOnTheScreen();
@@ -62,7 +62,7 @@ describe("editing a meal's day to yesterday", () => {
     await tapControl("Back");
   });
 
-  it("takes it out of today's totals", () => {
+  it("subtracts it from today's totals", () => {
     expect(screen.getByLabelText("Carbs: 20 g")).toBeOnTheScreen();
   });
 

@@ -3,17 +3,20 @@ import { screen } from "@testing-library/react-native";
 import { createRiceServices, getButton, getHeading, launchApp, launchEditor, openLink, tapControl } from "@test/app";
 import { buildItem, readStoredMeals, seedMeal } from "@test/builders";
 
-describe("a link to something that does not exist", () => {
-  it.each([
-    ["/no/such/page", "Page not found"],
-    ["/_sitemap", "Page not found"],
-    ["/meal/deleted", "Meal not found"],
-    ["/photo/deleted", "Meal not found"],
-    ["/log-meal?mealId=deleted", "Meal not found"],
-  ])("%s shows “%s” with a way Home", async (url, expectedTitle) => {
-    await launchApp(createRiceServices(), { url });
-    expect(getHeading(expectedTitle)).toBeOnTheScreen();
+describe.each([
+  ["/no/such/page", "Page not found"],
+  ["/_sitemap", "Page not found"],
+  ["/meal/deleted", "Meal not found"],
+  ["/photo/deleted", "Meal not found"],
+  ["/log-meal?mealId=deleted", "Meal not found"],
+])("a link to %s, which does not exist", (url, expectedTitle) => {
+  beforeEach(() => launchApp(createRiceServices(), { url }));
 
+  it(`shows “${expectedTitle}”`, () => {
+    expect(getHeading(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it("opens Home on Go to Home", async () => {
     await tapControl("Go to Home");
 
     expect(getHeading("Today")).toBeOnTheScreen();

@@ -139,7 +139,7 @@ describe("a food used in a past meal", () => {
     expect(screen.getByLabelText("Carbs: 45 g")).toBeOnTheScreen();
   });
 
-  it("leaves the recent foods when deleted", async () => {
+  it("is removed from the recent foods when deleted", async () => {
     await launchCustomFoods();
     await deleteFood();
 

@@ -13,13 +13,13 @@ async function launchWithMeals(...mealOptions) {
 }
 
 describe("without meals today", () => {
-  it("invites the first meal of a new diary", async () => {
+  it("shows the first-meal hint in a new diary", async () => {
     await launchWithMeals();
 
     expect(screen.getByText(/^Pick what you ate/)).toBeOnTheScreen();
   });
 
-  it("points to recent foods when there are older meals", async () => {
+  it("shows the recent-foods hint when there are older meals", async () => {
     await launchWithMeals({ localTime: "2026-01-01T08:00" });
 
     expect(screen.getByText("Your recent foods are one tap away.")).toBeOnTheScreen();
@@ -68,7 +68,7 @@ describe("the chart", () => {
     expect(days).toEqual([...expectedDays, "Yesterday", "Today"]);
   });
 
-  it("tells a day with a 0-load meal from a day without meals", async () => {
+  it("distinguishes a day with a 0-load meal from a day without meals", async () => {
     await launchWithMeals({ items: [buildItem({ carbsG: 0 })] });
 
     expect(getButton("Today: glucose load estimate 0.0, Low")).toBeOnTheScreen();

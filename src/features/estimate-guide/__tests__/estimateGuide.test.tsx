@@ -16,14 +16,14 @@ describe("How estimates work", () => {
     expect(getHeading("How estimates work")).toBeOnTheScreen();
   });
 
-  it("works through one example of the formula", async () => {
+  it("shows one example of the formula", async () => {
     await launchGuide();
 
     expect(screen.getByText("50 × 30 ÷ 100")).toBeOnTheScreen();
     expect(screen.getByText("Medium 15.0")).toBeOnTheScreen();
   });
 
-  it("gives the meal and day scales", async () => {
+  it("shows the meal and day scales", async () => {
     await launchGuide();
 
     expect(screen.getByText("Above 10, below 20")).toBeOnTheScreen();

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { useLocales } from "expo-localization";
 
 import {
   createRiceServices,
@@ -13,7 +12,7 @@ import {
   typeText,
 } from "@test/app";
 import { buildItem, buildRiceItem, RICE_FIXTURE, seedMeal } from "@test/builders";
-import { injectFailure } from "@test/system";
+import { injectFailure, setSystemLanguages } from "@test/system";
 
 async function launchSearch(services = createRiceServices()) {
   await launchApp(services, { url: "/log-meal" });
@@ -38,7 +37,7 @@ describe("with an empty query", () => {
   });
 
   it("lists Korea's common foods in Korean", async () => {
-    jest.mocked(useLocales).mockReturnValue([{ languageCode: "ko" }]);
+    setSystemLanguages(["ko"]);
     const bagel = { ...RICE_FIXTURE, id: "bagel", nameKo: "베이글", commonnessKr: 2 };
 
     await launchSearch(createRiceServices({ loadFoodTable: () => [RICE_FIXTURE, bagel] }));
@@ -94,7 +93,7 @@ describe("a result", () => {
     expect(getButton("Enter “white” manually")).toBeOnTheScreen();
   });
 
-  it("gives way to the suggestions on Clear search", async () => {
+  it("is replaced by the suggestions on Clear search", async () => {
     await tapControl("Clear search");
 
     expect(getHeading("Recent")).toBeOnTheScreen();
@@ -138,7 +137,7 @@ describe("a query without a match", () => {
     "a+b #1",
     "{{count}} $t(x) <b>Mom's & co 🍚",
     "{{name}} $& $t(app.name)",
-  ])("carries %j to manual entry as typed", async name => {
+  ])("passes %j to manual entry as typed", async name => {
     await launchSearch();
     await typeText("Search foods", name);
 
@@ -186,7 +185,7 @@ it.each([
   ["white rice", "Results"],
   ["whtie rice", "Similar names"],
   ["truffle rice", "Similar names"],
-])("heads the matches of %j with %j", async (query, expectedHeading) => {
+])("lists the matches of %j under the heading %j", async (query, expectedHeading) => {
   await launchSearch();
 
   await typeText("Search foods", query);

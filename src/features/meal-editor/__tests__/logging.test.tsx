@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { useLocales } from "expo-localization";
 
 import {
   createRiceServices,
@@ -13,6 +12,7 @@ import {
   typeText,
 } from "@test/app";
 import { buildItem, buildRiceItem, readStoredMeals, seedMeal } from "@test/builders";
+import { setSystemLanguages } from "@test/system";
 
 describe("a new, empty meal", () => {
   it("says what to do and cannot be saved", async () => {
@@ -27,7 +27,7 @@ describe("the live summary", () => {
   it.each([
     [[3.2, 16.9], "10.1", "Medium"],
     [[39.9], "20.0", "High"],
-  ])("bands carbs of %j g at GI 50 by the rounded load %s", async (carbAmounts, expectedLoad, expectedBand) => {
+  ])("rates carbs of %j g at GI 50 by the rounded load %s", async (carbAmounts, expectedLoad, expectedBand) => {
     await launchEditor({ items: carbAmounts.map(carbsG => buildItem({ carbsG })) });
 
     expect(screen.getByLabelText(`Glucose load: ${expectedLoad}`)).toBeOnTheScreen();
@@ -50,7 +50,7 @@ describe("the items", () => {
     expect(getButton(/^Soup,.*load estimate 15\.0, 75% of the meal$/)).toBeOnTheScreen();
   });
 
-  it("leave the summary when removed", async () => {
+  it("are subtracted from the summary when removed", async () => {
     await launchEditor({ items });
 
     await doubleTapControl("Remove Toast");
@@ -161,7 +161,7 @@ describe("250 g of rice", () => {
 
 describe("on a Korean phone", () => {
   it("keeps 쌀밥 150 g after a restart", async () => {
-    jest.mocked(useLocales).mockReturnValue([{ languageCode: "ko" }]);
+    setSystemLanguages(["ko"]);
     const services = await launchApp();
     await tapControl("식사 기록");
     await tapControl("음식 검색");

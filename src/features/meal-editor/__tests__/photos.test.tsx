@@ -101,8 +101,8 @@ describe.each([
   );
 });
 
-describe("a photo that fails", () => {
-  it("is reported when the library throws", async () => {
+describe("a library picker that throws", () => {
+  it("is reported", async () => {
     const services = await launchEditor();
     services.pickLibraryPhoto.mockRejectedValue(new Error("Injected failure in pickLibraryPhoto"));
 
@@ -110,16 +110,33 @@ describe("a photo that fails", () => {
 
     expect(screen.getByText(/^That photo could not be added/)).toBeOnTheScreen();
   });
+});
 
-  it("is reported when processing throws, and the meal saves without it", async () => {
+describe("a photo whose processing throws", () => {
+  async function pickFailingPhoto() {
     const services = await launchEditor(FILLED_DRAFT);
     injectFailure(services.photoStorage, "importPhoto");
     await tapControl("Library");
+    return services;
+  }
+
+  it("is reported", async () => {
+    await pickFailingPhoto();
+
     expect(screen.getByText(/^That photo could not be added/)).toBeOnTheScreen();
+  });
+
+  it("is omitted from the saved meal", async () => {
+    const services = await pickFailingPhoto();
 
     await tapControl("Save");
 
     expect(readStoredMeals(services)).toMatchObject([{ photoUri: null }]);
+  });
+
+  it("leaves no file", async () => {
+    const services = await pickFailingPhoto();
+
     expect(listFiles(services)).toEqual([]);
   });
 });
@@ -136,7 +153,7 @@ describe("permissions", () => {
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  it("drops the camera explanation when the app resumes with access", async () => {
+  it("hides the camera explanation when the app resumes with access", async () => {
     const services = await launchEditor();
     services.camera.requestPermission.mockResolvedValue(false);
     await tapControl("Camera");

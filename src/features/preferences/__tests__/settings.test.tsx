@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { useCalendars, useLocales } from "expo-localization";
+import { useCalendars } from "expo-localization";
 import { router } from "expo-router";
 
 import {
@@ -14,13 +14,9 @@ import {
   typeText,
 } from "@test/app";
 import { buildRiceItem, readStoredMeals, readStoredRecords, seedCustomFood, seedDraft, seedMeal } from "@test/builders";
-import { injectFailure } from "@test/system";
+import { injectFailure, setSystemLanguages } from "@test/system";
 
 import { version } from "../../../../package.json";
-
-function setSystemLanguages(languageCodes) {
-  jest.mocked(useLocales).mockReturnValue(languageCodes.map(languageCode => ({ languageCode })));
-}
 
 async function launchSettings() {
   const services = createRiceServices();
@@ -156,15 +152,21 @@ describe("Delete all data", () => {
     expect(router.canGoBack()).toBe(false);
   });
 
-  it("leaves no draft, recent food or custom food in memory", async () => {
+  it("leaves no draft or recent food in the editor", async () => {
     await launchSettings();
     await deleteAllData();
     await tapControl("I understand");
 
     await tapControl("Log meal");
-    expect(screen.queryByText(/Toast|Cooked white rice/)).toBeNull();
 
-    await tapControl("Add from database");
+    expect(screen.queryByText(/Toast|Cooked white rice/)).toBeNull();
+  });
+
+  it("leaves no custom food in search", async () => {
+    await launchSettings();
+    await deleteAllData();
+
+    for (const name of ["I understand", "Log meal", "Add from database"]) await tapControl(name);
     await typeText("Search foods", "granola");
     expect(getHeading("No match")).toBeOnTheScreen();
   });

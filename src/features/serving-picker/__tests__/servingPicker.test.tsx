@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { useLocales } from "expo-localization";
 
 import {
   createRiceServices,
@@ -14,6 +13,7 @@ import {
   typeText,
 } from "@test/app";
 import { buildItem, buildRiceItem, RICE_FIXTURE, seedCustomFood } from "@test/builders";
+import { setSystemLanguages } from "@test/system";
 
 const GRAMS_MESSAGE = "Enter an amount above 0 and up to 2,000 g.";
 
@@ -68,7 +68,7 @@ describe("a serving of rice", () => {
   });
 
   it("has Korean portion words and no ounces in Korean", async () => {
-    jest.mocked(useLocales).mockReturnValue([{ languageCode: "ko" }]);
+    setSystemLanguages(["ko"]);
 
     await launchPicker();
 
@@ -182,9 +182,11 @@ describe("a custom food", () => {
     await launchPicker(services, seedCustomFood(services).id);
   });
 
-  it("is measured in servings, without grams", async () => {
+  it("has no grams field", () => {
     expect(screen.queryByLabelText("Amount in grams")).toBeNull();
+  });
 
+  it("is measured in servings", async () => {
     await typeText("Servings", "2");
     await tapControl("Add");
 

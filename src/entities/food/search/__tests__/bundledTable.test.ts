@@ -1,18 +1,13 @@
+import { listTypingStates } from "@test/typing";
 import { buildSearchKeys, searchFoods } from "..";
 import foodTable from "../../../../../assets/data/foods.json";
 import type { Food } from "../../model/food";
-import { convertToKeystrokes, convertToSyllables } from "../hangul";
 
 const FOODS = foodTable as Food[];
 const COMMON_FOODS = FOODS.filter(food => food.commonnessUs >= 4 || food.commonnessKr >= 4);
 
 function searchTable(query: string, foods = FOODS): Food[] {
   return searchFoods(foods, query, { language: "en", loggedFoodIds: new Set(), limit: 10 }).foods;
-}
-
-function listTypingStates(text: string): string[] {
-  const keystrokes = convertToKeystrokes(text);
-  return [...keystrokes].map((_, index) => convertToSyllables(keystrokes.slice(0, index + 1)));
 }
 
 /** Measures the work of a search in a way that does not depend on the machine's speed. */
@@ -52,7 +47,7 @@ describe("searchFoods over the bundled table", () => {
     ["3 pancakes", /^Pancake$/],
     ["2% milk", /^Reduced-fat milk/],
     ["homemade lasagna", /^Lasagna$/],
-  ])("answers %j with an English name matching %s", (query, expectedName) => {
+  ])("for %j, ranks an English name matching %s first", (query, expectedName) => {
     expect(searchTable(query)[0]?.nameEn).toMatch(expectedName);
   });
 
@@ -66,11 +61,11 @@ describe("searchFoods over the bundled table", () => {
     ["치즈버거 2개", /^치즈버거$/],
     ["찌개", /찌개$/],
     ["감", /^단?감$/],
-  ])("answers %j with a Korean name matching %s", (query, expectedName) => {
+  ])("for %j, ranks a Korean name matching %s first", (query, expectedName) => {
     expect(searchTable(query)[0]?.nameKo).toMatch(expectedName);
   });
 
-  it.each(["부대 찌개", "부대찌게", "ㅂㄷㅉㄱ", "붇", "부대ㅉ", "부대찍"])("answers %j with 부대찌개", query => {
+  it.each(["부대 찌개", "부대찌게", "ㅂㄷㅉㄱ", "붇", "부대ㅉ", "부대찍"])("ranks 부대찌개 first for %j", query => {
     expect(searchTable(query)[0]?.nameKo).toBe("부대찌개");
   });
 

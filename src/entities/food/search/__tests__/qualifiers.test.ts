@@ -36,7 +36,7 @@ describe("searchFoods with a carb qualifier", () => {
     expect(searchIds(ORDINARY_FOODS, query)).toEqual([]);
   });
 
-  it.each(["coffee no sugar", "coffee without sugar"])("does not answer %j with a sweetened food", query => {
+  it.each(["coffee no sugar", "coffee without sugar"])("returns no sweetened food for %j", query => {
     expect(searchIds(ORDINARY_FOODS, query)).toEqual([]);
   });
 
@@ -50,7 +50,7 @@ describe("searchFoods with a carb qualifier", () => {
     ["cola zero sugar", "Diet cola"],
     ["무설탕콜라", "제로 콜라"],
     ["저탄수 식빵", "키토식빵"],
-  ])("answers %j with the synonym in %j alone", (query, name) => {
+  ])("for %j, returns only %j, which has a synonym", (query, name) => {
     expect(searchIds([...ORDINARY_FOODS, buildFood(name)], query)).toEqual([name]);
   });
 

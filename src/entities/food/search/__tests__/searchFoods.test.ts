@@ -149,7 +149,7 @@ const FIRST_RESULTS_BY_KIND: Record<string, [query: string, expectedId: string][
 };
 
 describe.each(Object.entries(FIRST_RESULTS_BY_KIND))("searchFoods with %s", (_, cases) => {
-  it.each(cases)("answers %j with %s first", (query, expectedId) => {
+  it.each(cases)("for %j, ranks %s first", (query, expectedId) => {
     expect(searchIds(FOODS, query)[0]).toBe(expectedId);
   });
 });

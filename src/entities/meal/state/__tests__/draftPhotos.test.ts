@@ -74,7 +74,7 @@ describe("the photo of a new meal", () => {
     expect(getDraft()).toMatchObject({ photoUri, pendingPhotoUri: null, hasPhotoFailed: true });
   });
 
-  it("survives a restart with the unfinished meal", async () => {
+  it("is restored with the unfinished meal after a restart", async () => {
     const { attachNewPhoto, services, photoStorage } = openNewDraft();
     const photoUri = await attachNewPhoto();
 

@@ -1,7 +1,7 @@
-import { buildDraft, readStoredMeals, seedMeal } from "@test/builders";
+import { buildDraft, readStoredMeals, readStoredRecords, seedMeal } from "@test/builders";
 import { TODAY } from "@test/clock";
 
-import { createStoreServices, launchStores, readAllValues, throwWriteError } from "./testContext";
+import { createStoreServices, launchStores, throwWriteError } from "./testContext";
 
 const DAY_KEY = `day:${TODAY}`;
 const CORRUPT_TEXTS = ["", '{"id":"a', "null", "[1]", '{"items":7}', "\u0000\ufffd"];
@@ -118,7 +118,7 @@ describe("a corrupt draft snapshot", () => {
     expect([...photoStorage.photoUris]).toEqual([photoUri]);
   });
 
-  it("loses its photo once a new draft has replaced it", async () => {
+  it("has its photo deleted once a new draft has replaced it", async () => {
     const { services, storage, photoStorage, openEditor, attachNewPhoto } = launchStores();
     openEditor(buildDraft(), "new");
     await attachNewPhoto();
@@ -142,20 +142,20 @@ describe("data with a newer schema version", () => {
     const services = createStoreServices({ "customFood:bun": "{}" });
     seedMeal(services, { mealId: "saved" });
     services.keyValueStorage.set("schemaVersion", "2");
-    const storedValues = readAllValues(services.keyValueStorage);
+    const storedValues = readStoredRecords(services);
 
     expect(() => changeData(launchStores(services))).toThrow("read-only");
-    expect(readAllValues(services.keyValueStorage)).toEqual(storedValues);
+    expect(readStoredRecords(services)).toEqual(storedValues);
   });
 
   it("is not overwritten by an index rebuild or a draft snapshot", () => {
     const storedValues = { schemaVersion: "2", [DAY_KEY]: '{"ids":["a"]}', mealDraft: '{"version":2}' };
-    const { diary, storage, openEditor } = launchStores(createStoreServices(storedValues));
+    const { diary, services, openEditor } = launchStores(createStoreServices(storedValues));
 
     diary.readDay(TODAY);
     openEditor(buildDraft(), "new");
 
-    expect(readAllValues(storage)).toEqual(storedValues);
+    expect(readStoredRecords(services)).toEqual(storedValues);
   });
 
   it("keeps its tracked photos through clean-up", () => {

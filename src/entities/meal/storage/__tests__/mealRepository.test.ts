@@ -1,7 +1,7 @@
-import { buildDraft, buildItem, readStoredMeals, RICE_FIXTURE, seedMeal } from "@test/builders";
+import { buildDraft, buildItem, buildRiceItem, readStoredMeals, seedMeal } from "@test/builders";
 import { TODAY } from "@test/clock";
 
-import { createDatabaseItem, createDefaultItem } from "../../model/itemValues";
+import { createDefaultItem } from "../../model/itemValues";
 import { createEditDraft } from "../../model/mealDraft";
 import { launchStores, throwWriteError, WRITE_ERROR } from "./testContext";
 
@@ -26,7 +26,7 @@ describe("saveMeal", () => {
 
   it("keeps the totals when a meal is reopened and saved", () => {
     const { diary } = launchStores();
-    const { id } = diary.saveMeal(buildDraft({ items: [createDatabaseItem(RICE_FIXTURE, { grams: 250 })] }));
+    const { id } = diary.saveMeal(buildDraft({ items: [buildRiceItem(250)] }));
 
     diary.saveMeal(createEditDraft(diary.findMeal(id)));
 

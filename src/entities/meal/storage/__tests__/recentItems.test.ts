@@ -1,6 +1,5 @@
-import { buildDraft, buildItem, RICE_FIXTURE } from "@test/builders";
+import { buildDraft, buildItem, buildRiceItem } from "@test/builders";
 
-import { createDatabaseItem } from "../../model/itemValues";
 import { createEditDraft } from "../../model/mealDraft";
 import { launchStores } from "./testContext";
 
@@ -23,9 +22,9 @@ describe("recent items", () => {
 
   it("keeps the last serving of a food", () => {
     const { diary } = launchStores();
-    const lastItem = createDatabaseItem(RICE_FIXTURE, { grams: 70 });
+    const lastItem = buildRiceItem(70);
 
-    diary.saveMeal(buildDraft({ items: [createDatabaseItem(RICE_FIXTURE, { grams: 250 })] }));
+    diary.saveMeal(buildDraft({ items: [buildRiceItem(250)] }));
     diary.saveMeal(buildDraft({ items: [lastItem] }));
 
     expect(diary.readRecentItems()).toEqual([lastItem]);

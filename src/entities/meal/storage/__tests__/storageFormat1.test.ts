@@ -1,9 +1,9 @@
-import { readStoredMeals } from "@test/builders";
+import { readStoredMeals, readStoredRecords } from "@test/builders";
 
 import { createEditDraft } from "../../model/mealDraft";
 // Phones hold data in this format, so the fixture never changes. A new format gets a migration and its own fixture.
 import fixture from "./storageFormat1.json";
-import { createStoreServices, launchStores, readAllValues } from "./testContext";
+import { createStoreServices, launchStores } from "./testContext";
 
 const { records, photoUris } = fixture;
 const STORED_VALUES = Object.fromEntries(Object.entries(records).map(([key, value]) => [key, JSON.stringify(value)]));
@@ -65,11 +65,11 @@ describe("storage format 1", () => {
   });
 
   it("is unchanged by opening it", () => {
-    const { services, storage } = openFixture();
+    const { services } = openFixture();
 
     readStoredMeals(services);
 
-    expect(readAllValues(storage)).toEqual(STORED_VALUES);
+    expect(readStoredRecords(services)).toEqual(STORED_VALUES);
   });
 
   it.each(listRecords("meal:"))("is the format in which its $mealType is saved again", meal => {

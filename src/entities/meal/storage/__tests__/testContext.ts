@@ -51,7 +51,3 @@ export function launchStores(services = createStoreServices()) {
     },
   };
 }
-
-export function readAllValues(storage): Record<string, string> {
-  return Object.fromEntries(storage.getAllKeys().map(key => [key, storage.getString(key)]));
-}

@@ -4,8 +4,7 @@ import { endOfToday } from "date-fns/endOfToday";
 import { useCalendars } from "expo-localization";
 import { Platform } from "react-native";
 
-import { LanguageProvider } from "../../../lib/i18n";
-import { TodayProvider } from "../../../lib/today";
+import { LocaleProviders } from "@test/LocaleProviders";
 import { DeviceDateTimePicker } from "../DeviceDateTimePicker";
 
 jest.mock("@react-native-community/datetimepicker", () => {
@@ -28,11 +27,9 @@ const MAXIMUM_DATE_CASES = [
 function renderPicker({ mode = "date", language = "en" } = {}) {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
   render(
-    <TodayProvider>
-      <LanguageProvider preference={language}>
-        <DeviceDateTimePicker mode={mode} initialDate={INITIAL_DATE} {...callbacks} />
-      </LanguageProvider>
-    </TodayProvider>,
+    <LocaleProviders language={language}>
+      <DeviceDateTimePicker mode={mode} initialDate={INITIAL_DATE} {...callbacks} />
+    </LocaleProviders>,
   );
   return callbacks;
 }

@@ -1,17 +1,14 @@
 import { render, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import { LanguageProvider } from "../../../lib/i18n";
-import { TodayProvider } from "../../../lib/today";
+import { LocaleProviders } from "@test/LocaleProviders";
 import { InputBox } from "../InputBox";
 
 function renderInput(props) {
   render(
-    <TodayProvider>
-      <LanguageProvider preference="en">
-        <InputBox label="Value" {...props} />
-      </LanguageProvider>
-    </TodayProvider>,
+    <LocaleProviders>
+      <InputBox label="Value" {...props} />
+    </LocaleProviders>,
   );
   return screen.getByLabelText("Value");
 }

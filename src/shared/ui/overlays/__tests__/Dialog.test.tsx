@@ -1,18 +1,15 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Modal, Platform } from "react-native";
 
-import { LanguageProvider } from "../../../lib/i18n";
-import { TodayProvider } from "../../../lib/today";
+import { LocaleProviders } from "@test/LocaleProviders";
 import { Dialog } from "../Dialog";
 
 function renderDialog() {
   const onCancel = jest.fn();
   render(
-    <TodayProvider>
-      <LanguageProvider preference="en">
-        <Dialog title="Delete this meal?" confirmLabel="Delete" onConfirm={jest.fn()} onCancel={onCancel} />
-      </LanguageProvider>
-    </TodayProvider>,
+    <LocaleProviders>
+      <Dialog title="Delete this meal?" confirmLabel="Delete" onConfirm={jest.fn()} onCancel={onCancel} />
+    </LocaleProviders>,
   );
   return { onCancel };
 }

@@ -3,17 +3,14 @@ import { renderRouter } from "expo-router/testing-library";
 import { Keyboard } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { LanguageProvider } from "../../../lib/i18n";
-import { TodayProvider } from "../../../lib/today";
+import { LocaleProviders } from "@test/LocaleProviders";
 import { Sheet } from "../Sheet";
 
 function SheetRoute() {
   return (
-    <TodayProvider>
-      <LanguageProvider preference="en">
-        <Sheet title="White rice" footer={null} />
-      </LanguageProvider>
-    </TodayProvider>
+    <LocaleProviders>
+      <Sheet title="White rice" footer={null} />
+    </LocaleProviders>
   );
 }
 

@@ -135,7 +135,7 @@ describe("a half-entered meal", () => {
     expect(screen.queryByText(RESTORED_MESSAGE)).toBeNull();
   });
 
-  it("survives the edit of a saved meal", async () => {
+  it("is unchanged by the edit of a saved meal", async () => {
     const services = createRiceServices();
     seedDraft(services, { items: [buildItem({ name: "Soup" })] });
     await launchApp(services, { url: `/log-meal?mealId=${seedMeal(services).id}` });
