@@ -23,8 +23,8 @@ const siblingImportZones = ["features", "entities"].flatMap(layer =>
 
 const toolingImportZone = {
   target: ["./index.tsx", "./app", "./src"],
-  from: ["./dev", "./test", "./scripts"],
-  message: "The release works without dev/, test/ and scripts/.",
+  from: ["./dev", "./test", "./e2e", "./scripts"],
+  message: "The release works without dev/, test/, e2e/ and scripts/.",
 };
 
 const hermesBans = [

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readSourceCode } from "@test/sourceCode";
 
 import { PORTION_LABELS } from "../../serving/portion";
 import en from "../locales/en.json";
@@ -16,11 +16,7 @@ function listVariables(text) {
 
 /** Returns a pattern for each dotted string in the source, in which a `${...}` stands for one key segment. */
 function listSourceKeyPatterns() {
-  const sourceFiles = readdirSync("src", { recursive: true }).filter(
-    file => /\.tsx?$/.test(file) && !file.includes("__tests__"),
-  );
-  const source = sourceFiles.map(file => readFileSync(`src/${file}`, "utf8")).join("\n");
-  const keys = source.match(/(?<=["`])\w+(?:\.(?:\w|\$\{[^}]+\})+)+(?=["`])/g);
+  const keys = readSourceCode().match(/(?<=["`])\w+(?:\.(?:\w|\$\{[^}]+\})+)+(?=["`])/g);
   return keys.map(key => new RegExp(`^${key.replace(/\$\{[^}]+\}/g, "\\w+")}(_one|_other)?$`));
 }
 
