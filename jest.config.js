@@ -17,4 +17,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject("ios"), createProject("android")], testTimeout: 120_000 };
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  testTimeout: 120_000,
+  // Without a restart, a worker grows beyond 2 GB and can take longer to exit than Jest waits.
+  workerIdleMemoryLimit: "512MB",
+};
