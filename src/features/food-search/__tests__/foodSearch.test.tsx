@@ -110,7 +110,7 @@ describe("the “+” of a result", () => {
     await tapControl("Add Cooked white rice");
 
     expect(screen.getByLabelText("Search foods")).toHaveDisplayValue("");
-    expect(screen.getByText("Added Cooked white rice")).toBeOnTheScreen();
+    expect(screen.getByText("Added Cooked white rice (1 bowl)")).toBeOnTheScreen();
   });
 
   it("adds one portion to the footer's meal on a double tap", async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { useFoodCatalog } from "@/entities/food";
-import { getFoodKey, type ItemValues, MAX_ITEM_COUNT, useDraft } from "@/entities/meal";
+import { type ItemValues, MAX_ITEM_COUNT, useDraft } from "@/entities/meal";
 import { truncateName } from "@/shared/lib/text";
 import { Button, EmptyState, ScrollContent, Section, spacing, useShowToast } from "@/shared/ui";
 
@@ -77,9 +77,9 @@ export function FoodList({ query, onAdd }: { query: string; onAdd: (item: ItemVa
     <FlatList
       ref={list}
       data={rows}
-      keyExtractor={row => (typeof row === "string" ? row : getFoodKey(row))}
-      // Each keystroke replaces the rows, so few are rendered beyond the visible ones.
-      windowSize={3}
+      // Each keystroke replaces the foods, so rows are reused by position and few are rendered beyond the visible ones.
+      keyExtractor={(_row, index) => String(index)}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       renderItem={({ item: row }) =>

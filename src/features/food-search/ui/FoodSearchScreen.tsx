@@ -21,7 +21,7 @@ import { SearchFooter } from "./SearchFooter";
 
 export function FoodSearchScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatItemName } = useItemText();
+  const { formatItemName, formatServing } = useItemText();
   const showToast = useShowToast();
   const putItem = usePutItem();
   const input = useRef<TextInput>(null);
@@ -35,7 +35,7 @@ export function FoodSearchScreen(): ReactNode {
   const handleAdd = useSingleTap((item: ItemValues) => {
     if (!putItem(item)) return;
     playSelectionHaptic();
-    showToast(t("search.added", { name: truncateName(formatItemName(item)) }));
+    showToast(t("search.added", { name: `${truncateName(formatItemName(item))} (${formatServing(item)})` }));
     if (query !== "") clearQuery();
   });
 
