@@ -52,7 +52,7 @@ export function HomeScreen(): ReactNode {
             onPressDay={day => router.navigate({ pathname: "/history", params: { day } })}
           />
         </Section>
-        <TodayMeals meals={today.meals} week={week} />
+        <TodayMeals meals={today.meals} />
       </ScrollContent>
       <ScreenFooter>
         <Row>

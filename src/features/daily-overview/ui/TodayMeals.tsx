@@ -3,22 +3,21 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { type DiaryDay, type Meal, MealRow, useDiary } from "@/entities/meal";
+import { type Meal, MealRow, useDiary } from "@/entities/meal";
 import { AnimatedListItem, Button, Card, KeyPoint, Section } from "@/shared/ui";
 
-export function TodayMeals({ meals, week }: { meals: Meal[]; week: DiaryDay[] }): ReactNode {
+export function TodayMeals({ meals }: { meals: Meal[] }): ReactNode {
   const { t } = useTranslation();
   const diary = useDiary();
 
   if (meals.length === 0) {
-    // The week is checked first because listing the days visits every storage key.
-    const hasEarlierMeals = week.some(day => day.meals.length > 0) || diary.listDays().length > 0;
+    const hasRecentFoods = diary.readRecentItems().length > 0;
     return (
       <Card>
         <KeyPoint
           icon="restaurant-outline"
           title={t("home.emptyTitle")}
-          body={t(hasEarlierMeals ? "home.emptyBody" : "home.firstMealBody")}
+          body={t(hasRecentFoods ? "home.emptyBody" : "home.firstMealBody")}
         />
         <Button
           isCompact
