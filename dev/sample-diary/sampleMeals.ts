@@ -40,7 +40,7 @@ const oatmeal: SampleMeal = {
 };
 const eggs: SampleMeal = {
   time: "08:05",
-  portionCounts: { [FOOD.friedEgg]: 2, [FOOD.toast]: 1, [FOOD.avocado]: 2 },
+  portionCounts: { [FOOD.friedEgg]: 2, [FOOD.toast]: 1, [FOOD.avocado]: 1 },
   photo: require("./photos/eggs-toast.jpg"),
 };
 const salmon: SampleMeal = {
@@ -59,7 +59,7 @@ const apple: SampleMeal = { time: "15:40", portionCounts: { [FOOD.apple]: 0.5, [
 const banana: SampleMeal = { time: "16:10", portionCounts: { [FOOD.banana]: 1 } };
 const salad: SampleMeal = {
   time: "18:50",
-  portionCounts: { [FOOD.chickenBreast]: 1, [FOOD.salad]: 2, [FOOD.avocado]: 2 },
+  portionCounts: { [FOOD.chickenBreast]: 1, [FOOD.salad]: 2, [FOOD.avocado]: 1 },
   photo: require("./photos/chicken-salad.jpg"),
 };
 const stew: SampleMeal = {

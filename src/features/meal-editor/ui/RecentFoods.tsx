@@ -14,7 +14,7 @@ import {
 } from "@/entities/meal";
 import { Chip, Section, spacing, useScaledViewport } from "@/shared/ui";
 
-const MAX_CHIP_COUNT = 15;
+const MAX_CHIP_COUNT = 30;
 const MAX_CHIP_WIDTH = 280;
 
 /** Alternates `items` between two rows, so that more of the newest are visible without scrolling. */

@@ -29,7 +29,7 @@ interface WeekCardProps {
 
 export function WeekCard({ initialDay, oldestDay, onPressDay }: WeekCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMonthDay } = useDateFormats();
+  const { formatDayRange } = useDateFormats();
   const today = useToday();
   const [selectedWeeksBack, setSelectedWeeksBack] = useState(countWeeksBack(initialDay ?? today, today));
   // A link, or the deletion of the oldest meal, can select a week before `oldestDay`.
@@ -55,11 +55,9 @@ export function WeekCard({ initialDay, oldestDay, onPressDay }: WeekCardProps): 
           disabled={firstDay <= oldestDay}
           onPress={() => selectWeek(weeksBack + 1)}
         />
-        <AppText
-          role="heading"
-          weight="semibold"
-          align="center"
-        >{`${formatMonthDay(firstDay)} – ${formatMonthDay(lastDay)}`}</AppText>
+        <AppText role="heading" weight="semibold" align="center">
+          {formatDayRange(firstDay, lastDay)}
+        </AppText>
         <IconButton
           icon="chevron-forward"
           color="accentText"
@@ -100,5 +98,11 @@ export function WeekCard({ initialDay, oldestDay, onPressDay }: WeekCardProps): 
 const styles = StyleSheet.create({
   emptyMessage: { paddingVertical: spacing.sm },
   chart: { marginHorizontal: -spacing.sm },
-  switcher: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", margin: -spacing.sm },
+  switcher: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    margin: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
 });

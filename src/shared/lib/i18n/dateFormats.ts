@@ -12,8 +12,8 @@ export interface DateFormats {
   formatClockTime: (timestamp: Timestamp) => string;
   /** "Sat" */
   formatWeekday: (localDay: LocalDay) => string;
-  /** "Jan 9", with the year when it is not the current one. */
-  formatMonthDay: (localDay: LocalDay) => string;
+  /** "Jan 3 – Jan 9". A year other than the current one is given once. */
+  formatDayRange: (firstDay: LocalDay, lastDay: LocalDay) => string;
   /** "Sat, Jan 9", with the year when it is not the current one. */
   formatFullDay: (localDay: LocalDay) => string;
   /** "Today", "Yesterday" or the full day. */
@@ -43,8 +43,12 @@ export function createDateFormats({ language, uses24HourClock, today, t }: DateF
     formatClockTime: timestamp =>
       formatIsoText(`${REFERENCE_DAY}T${getClockTime(timestamp)}`, uses24HourClock ? "HH:mm" : t("datePattern.time")),
     formatWeekday: localDay => formatIsoText(localDay, "EEE"),
-    formatMonthDay: localDay =>
-      formatIsoText(localDay, t(isCurrentYear(localDay) ? "datePattern.monthDay" : "datePattern.monthDayWithYear")),
+    formatDayRange(firstDay, lastDay) {
+      const range = [firstDay, lastDay]
+        .map(localDay => formatIsoText(localDay, t("datePattern.monthDay")))
+        .join("\u00A0– ");
+      return isCurrentYear(lastDay) ? range : t("dateTime.rangeWithYear", { range, year: lastDay.slice(0, 4) });
+    },
     formatFullDay,
     formatRelativeDay(localDay) {
       if (localDay === today) return t("common.today");

@@ -33,5 +33,5 @@ export function ScreenHeader({ title, exit = "back", color, action }: ScreenHead
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: "row", alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.sm },
   title: { flex: 1 },
-  action: { minWidth: MIN_TOUCH_SIZE },
+  action: { minWidth: MIN_TOUCH_SIZE, paddingRight: spacing.xs },
 });

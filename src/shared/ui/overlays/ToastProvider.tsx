@@ -11,7 +11,7 @@ import { defineStyleSheet, MOTION_DURATION_MS, radius, spacing } from "../theme"
 import { useAnnouncement } from "../useAnnouncement";
 
 const TONES = {
-  success: { icon: "checkmark-circle", durationMs: 2500 },
+  success: { icon: "checkmark-circle", durationMs: 1800 },
   info: { icon: "information-circle", durationMs: 2500 },
   error: { icon: "alert-circle", durationMs: 5000 },
 } as const;
